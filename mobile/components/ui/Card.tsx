@@ -1,0 +1,14 @@
+import type { ComponentPropsWithRef } from 'react';
+import { View } from 'react-native';
+import { SHADOWS } from '@/constants/theme';
+import { classNames } from '@/lib/classNames';
+
+export function Card({ className, style, ...props }: ComponentPropsWithRef<typeof View>) {
+  return (
+    <View
+      {...props}
+      style={[SHADOWS.card, style]}
+      className={classNames('rounded-[20px] bg-card p-5', className)}
+    />
+  );
+}

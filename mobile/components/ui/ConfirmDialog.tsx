@@ -1,0 +1,102 @@
+import { createAlertDialog } from '@gluestack-ui/core/alert-dialog/creator';
+import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, View } from 'react-native';
+import { haptics } from '@/lib/haptics';
+import { Button } from './Button';
+import { KeyboardAvoider } from './Keyboard';
+import { ModalLayer } from './ModalLayer';
+import { Text } from './Text';
+
+const Dialog = createAlertDialog({
+  Root: View,
+  Content: View,
+  CloseButton: Pressable,
+  Header: View,
+  Body: ScrollView,
+  Footer: View,
+  Backdrop: Pressable,
+});
+
+interface ConfirmDialogProps {
+  open: boolean;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  confirmDisabled?: boolean;
+  loading?: boolean;
+  /** The dialog stays open until its owner closes it. */
+  onConfirm: () => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  open,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive = false,
+  confirmDisabled,
+  loading,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmDialogProps) {
+  const { t } = useTranslation();
+
+  useEffect(() => {
+    if (open && destructive) haptics.medium();
+  }, [open, destructive]);
+
+  if (!open) return null;
+  return (
+    <ModalLayer label={title} onRequestClose={onClose}>
+      <KeyboardAvoider>
+        <View className="flex-1">
+          <OverlayProvider>
+            <Dialog
+              isOpen
+              isKeyboardDismissable={false}
+              onClose={onClose}
+              className="h-full w-full items-center justify-center p-5"
+            >
+              <Dialog.Backdrop aria-hidden tabIndex={-1} className="absolute inset-0 bg-black/50" />
+              <Dialog.Content
+                role="alertdialog"
+                aria-label={title}
+                className="max-h-full w-full max-w-[340px] gap-2 rounded-2xl border border-line bg-card p-6 web:outline-none"
+              >
+                <Text variant="title" role="heading">
+                  {title}
+                </Text>
+                <Dialog.Body
+                  keyboardShouldPersistTaps="handled"
+                  className="grow-0"
+                  contentContainerClassName="gap-4"
+                >
+                  {message ? <Text>{message}</Text> : null}
+                  {children}
+                </Dialog.Body>
+                <Dialog.Footer className="mt-4 flex-row flex-wrap justify-end gap-3">
+                  <Button variant="outline" label={cancelLabel ?? t('cancel')} onPress={onClose} />
+                  <Button
+                    variant={destructive ? 'danger' : 'primary'}
+                    label={confirmLabel}
+                    disabled={confirmDisabled}
+                    loading={loading}
+                    onPress={onConfirm}
+                  />
+                </Dialog.Footer>
+              </Dialog.Content>
+            </Dialog>
+          </OverlayProvider>
+        </View>
+      </KeyboardAvoider>
+    </ModalLayer>
+  );
+}

@@ -1,0 +1,144 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { KeyboardAvoider } from './Keyboard';
+import { Text } from './Text';
+
+export const SLIDE_MS = 220;
+const SLIDE = { duration: SLIDE_MS, easing: Easing.bezierFn(0.22, 1, 0.36, 1) };
+const HANDLE_HEIGHT = 24;
+const TOP_GAP = 56;
+
+export interface SheetPanelProps {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Left of the title, such as a back button. */
+  leading?: ReactNode;
+  /** Pinned under the content. */
+  footer?: ReactNode;
+  /** A share of the screen, such as 0.9. Without it the sheet fits its content. */
+  height?: number;
+  /** `false` leaves scrolling and padding to the content, such as a FlashList. Needs `height`. */
+  scroll?: boolean;
+  /** Room for two columns on a wide screen. */
+  wide?: boolean;
+  backdropOpacity?: number;
+  children: ReactNode;
+}
+
+function Handle() {
+  return (
+    <View
+      className="items-center justify-center rounded-t-3xl bg-card"
+      style={{ height: HANDLE_HEIGHT }}
+    >
+      <View className="h-1 w-10 rounded-full bg-muted/40" />
+    </View>
+  );
+}
+
+export function SheetPanel({
+  open,
+  onClose,
+  title,
+  subtitle,
+  leading,
+  footer,
+  height,
+  scroll = true,
+  wide = false,
+  backdropOpacity = 0.45,
+  children,
+}: SheetPanelProps) {
+  const { t } = useTranslation();
+  const sheet = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const [room, setRoom] = useState(window.height);
+  const maxHeight = room - Math.max(insets.top, TOP_GAP) - HANDLE_HEIGHT;
+
+  const position = useSharedValue(-1);
+  const dimming = useAnimatedStyle(() => ({ opacity: (position.get() + 1) * backdropOpacity }));
+
+  useEffect(() => {
+    if (open) sheet.current?.expand();
+    else sheet.current?.close();
+  }, [open]);
+
+  return (
+    <>
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: 'black' }, dimming]} />
+      <KeyboardAvoider>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View
+          pointerEvents="box-none"
+          className={`w-full flex-1 self-center ${wide ? 'max-w-5xl' : 'max-w-xl'}`}
+          onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+        >
+          <BottomSheet
+            ref={sheet}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animatedIndex={position}
+            animationConfigs={SLIDE}
+            backgroundComponent={null}
+            handleComponent={Handle}
+            enablePanDownToClose
+            enableOverDrag={false}
+            // Only the handle drags, so that lists, sliders and text selection inside keep their gestures.
+            enableContentPanningGesture={false}
+            onClose={() => open && onClose()}
+          >
+            <BottomSheetView>
+              <View
+                className="bg-card"
+                onAccessibilityEscape={onClose}
+                style={{
+                  maxHeight,
+                  height: height && height * window.height,
+                  paddingBottom: insets.bottom,
+                }}
+              >
+                <View className="flex-row items-center gap-3 px-5 pb-3">
+                  {leading}
+                  <View className="flex-1">
+                    <Text
+                      variant="title"
+                      role="heading"
+                      numberOfLines={2}
+                      className="text-[22px] leading-7"
+                    >
+                      {title}
+                    </Text>
+                    {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+                  </View>
+                  <IconButton icon={X} variant="fill" label={t('close')} onPress={onClose} />
+                </View>
+                {scroll ? (
+                  <ScrollView
+                    tabIndex={0}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerClassName="gap-3 px-5 pb-5 pt-1"
+                  >
+                    {children}
+                  </ScrollView>
+                ) : (
+                  <View className="flex-1">{children}</View>
+                )}
+                {footer && <View className="border-t border-line px-5 py-3">{footer}</View>}
+              </View>
+            </BottomSheetView>
+          </BottomSheet>
+        </View>
+      </KeyboardAvoider>
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { preferenceStorage } from '@/lib/preferences';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export type Appearance = (typeof APPEARANCES)[number];
+
+interface AppearanceState {
+  appearance: Appearance;
+  setAppearance: (appearance: Appearance) => void;
+}
+
+export const useAppearance = create<AppearanceState>()(
+  persist((set) => ({ appearance: 'system', setAppearance: (appearance) => set({ appearance }) }), {
+    name: 'appearance',
+    storage: preferenceStorage(),
+  }),
+);
