@@ -1,0 +1,35 @@
+import { parseProse } from '../prose';
+import { LIMITS, type OutlineContent } from '../schemas';
+import { shorten } from '../text';
+
+const LONGEST_POINT = 160;
+const LONGEST_NOTE = 240;
+
+// A sentence has some length and does not end in "St.", so numbering and titles stay inside it.
+const SENTENCES = /\S.{15,}?(?<!\b(?:St|Mrs?|Dr|Rev|[A-Z]))[.!?][”’")]{0,2}(?= [A-Z“‘"])|\S.*/g;
+
+/** The sentences of each paragraph. Quotations are left out, since a cut one would misquote. */
+function paragraphsOf(body: string): string[][] {
+  const blocks = parseProse(body);
+  const own = blocks.filter(({ type }) => type !== 'quote');
+  return (own.length > 0 ? own : blocks).flatMap(({ spans }) => {
+    const line = spans.map(({ text }) => text).join('');
+    const sentences = line.replace(/\s+/g, ' ').match(SENTENCES);
+    return sentences ? [sentences] : [];
+  });
+}
+
+/**
+ * An outline in the section's own words, for when the assistant has made none: how each of a few
+ * evenly spread paragraphs opens, with how it closes as the note.
+ */
+export function outlineFromText(body: string): OutlineContent {
+  const paragraphs = paragraphsOf(body);
+  const step = Math.max(1, paragraphs.length / LIMITS.keyPoints);
+  const chosen = paragraphs.filter((_, index) => index % step < 1);
+  return {
+    heading: '',
+    keyPoints: chosen.map(([opening = '']) => shorten(opening, LONGEST_POINT)),
+    speakerNotes: chosen.map(([, ...rest]) => shorten(rest.at(-1) ?? '', LONGEST_NOTE)).join('\n'),
+  };
+}

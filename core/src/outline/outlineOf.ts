@@ -1,0 +1,59 @@
+import type { OutlineContent, Section, Sermon, SermonDoc } from '../schemas';
+import { liveSections } from '../sermon';
+import { fingerprint } from '../text';
+import { outlineFromText } from './fromText';
+
+export interface OutlineEntry {
+  section: Section;
+  /** Never empty. */
+  heading: string;
+  /** Each key point with its speaker note, which may be empty. */
+  points: { text: string; note: string }[];
+  /** Speaker notes that do not pair off with the points, and so go below the list. */
+  looseNotes: string;
+  /** The preacher's own notes from before the last regeneration. */
+  keptNotes: string;
+  /** The section has been edited since it was outlined. */
+  stale: boolean;
+  /** Nothing is stored for this section, so the entry was drawn from its text. */
+  derived: boolean;
+  content: OutlineContent;
+}
+
+function pairNotes({ keyPoints, speakerNotes }: OutlineContent) {
+  const lines = speakerNotes.split('\n').map((line) => line.trim());
+  const notes = [lines, lines.filter(Boolean)].find(({ length }) => length === keyPoints.length);
+  return {
+    points: keyPoints.map((text, index) => ({ text, note: notes?.[index] ?? '' })),
+    looseNotes: notes ? '' : speakerNotes.trim(),
+  };
+}
+
+function derive(section: Section, { passages, sourceText }: Sermon): OutlineContent {
+  return section.kind === 'title'
+    ? { heading: '', keyPoints: [passages ?? sourceText], speakerNotes: '' }
+    : outlineFromText(section.body);
+}
+
+function headingOf({ kind, heading }: Section, content: OutlineContent, sermon: Sermon) {
+  if (kind === 'title') return sermon.title;
+  return heading.trim() || content.heading.trim() || kind.charAt(0).toUpperCase() + kind.slice(1);
+}
+
+/** One entry for every live section, in the sections' order. */
+export function outlineOf(doc: SermonDoc): OutlineEntry[] {
+  return liveSections(doc).map((section) => {
+    const item = doc.outline.find(({ sectionId }) => sectionId === section.id);
+    const { heading, keyPoints, speakerNotes } = item ?? derive(section, doc.sermon);
+    const content = { heading, keyPoints, speakerNotes };
+    return {
+      section,
+      heading: headingOf(section, content, doc.sermon),
+      ...pairNotes(content),
+      keptNotes: item?.keptNotes.trim() ?? '',
+      stale: item !== undefined && item.base !== fingerprint(section.body),
+      derived: item === undefined,
+      content,
+    };
+  });
+}
