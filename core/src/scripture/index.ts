@@ -1,0 +1,16 @@
+export {
+  loadBook,
+  loadChapter,
+  loadPassage,
+  loadVerses,
+  type Chapter,
+  type ChapterVerse,
+} from './bible';
+export { BOOKS, findBook, verseCount, type Book } from './books';
+export { citedName, formatReference, formatReferences } from './format';
+export { checkQuotations } from './quotations/checkQuotations';
+export { overlaps, referenceTo } from './ranges';
+export { findReferences } from './references/findReferences';
+export { parseReference, type ParsedReference } from './references/parseReference';
+export { findMatches, searchBible } from './search';
+export type { BibleVerse, FoundReference, ScriptureCheck, TextRange } from './types';

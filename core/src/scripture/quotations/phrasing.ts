@@ -1,0 +1,48 @@
+import { VERSION } from '../plainText';
+
+/** The turns of phrase that tie a quotation to a citation. Each is tested on the text between them. */
+
+const SPEAKER = String.raw`(?:it|which|we|you|Jesus(?: Christ)?|Christ|God|(?:St\.? |the apostle )?(?:Paul|Peter|John|James)|David|Moses|Solomon|Isaiah|Jeremiah|Scripture|(?:the|our) (?:Lord(?: Jesus)?|Saviou?r|Bible|Word|text|verse|apostle|prophet|psalmist|writer|(?:Holy )?Spirit))`;
+const SAYS = String.raw`(?:says?|saith|said|reads?|writes|wrote|is written|are told|tells|told|declares?|declared|states|asks|adds|promises|promised|warns|commands|teaches|reminds|assures|answers|proclaims|records|continues|begins|opens|ends|concludes|cries|prays|puts it|goes on)`;
+const MANNER = String.raw`(?: (?:us|you|them|to (?:us|say)|this(?: way)?|like this|these words|with|so|it|that|\w+ly|again|best|well)){0,3}`;
+const LABEL = String.raw`(?:[ ,(]*${VERSION})?`;
+const CLOSING = String.raw`^[\s"”“'’».,;:!?…]*`;
+const OPENING = String.raw`[\s,:>"“„'‘«-]*$`;
+
+const pattern = (source: string) => new RegExp(source, 'i');
+
+/** “…” (John 3:16) */
+export const BRACKET_AFTER = pattern(String.raw`${CLOSING}(?:>\s*)*[([] *(?:${VERSION},? )?$`);
+/** “…” — John 3:16, or with no dash. It counts when `ENDS_CITATION` follows. */
+export const BESIDE_AFTER = pattern(String.raw`${CLOSING}(?:>\s*)*(?:[~-]+ *)?$`);
+export const ENDS_CITATION = pattern(String.raw`^${LABEL}[ )]*(?:$|[\n.;"”-]|, and\b)`);
+/** “…,” says Paul in Romans 8:28 */
+export const CREDIT_AFTER = pattern(
+  String.raw`^[ "”'’»,-]*(?:as |so )?(?:${SPEAKER} ${SAYS}${MANNER} (?:in|at)|${SAYS}(?: ${SPEAKER} in)?|according to) +$`,
+);
+/** “…,” Romans 8:28 tells us. Tested on what follows the citation. */
+export const SAYS_NEXT = pattern(String.raw`^ +${SAYS}${MANNER}(?:\.|, *["“])`);
+
+/** John 3:16 says, “…”; In John 3:16 we read: “…” */
+export const CREDIT_BEFORE = pattern(
+  String.raw`^\.?${LABEL}[ ,)\]]*(?:(?:where|when|and|as) )?(?:${SPEAKER} )?(?:(?:\w+ly|also|himself) )?${SAYS}${MANNER}${OPENING}`,
+);
+/** John 3:16: “…” */
+export const BESIDE_BEFORE = pattern(String.raw`^${LABEL}[)\]]?${OPENING}`);
+/** Any other words that lead into a quotation. */
+export const LEADS_IN = pattern(String.raw`(?:[,:]|\b${SAYS}${MANNER})${OPENING}`);
+
+/** “…” and “…”; “…,” he says, “…” */
+export const JOINS_QUOTATIONS = pattern(
+  String.raw`^[ "”'’»,;.…]*(?:and(?: again| then| also)?|or|(?:he|${SPEAKER}) ${SAYS}|${SAYS} ${SPEAKER}|…|\.\.\.)[ ,.:"“'‘«]*$`,
+);
+
+export const SENTENCE_BREAK = /(?<!\b(?:St|Dr|Mr|Mrs|cf|viz))[.!?]["”'’)]* +["“'‘(]?[A-Z1-3]|\n/;
+export const PARAGRAPH_BREAK = /\n *(?:\n|[+-] |\d+\. )/;
+export const KJV_DICTION =
+  /\b(?:thou|thee|thy|thine|ye|unto|hath|saith|shalt|verily|[a-z]{3,}[^i]eth)\b/i;
+
+/** What closes a citation: the translation's name and the bracket. */
+export const CITATION_CLOSE = new RegExp(
+  String.raw`^(?:,? ?\(?${VERSION}(?![a-zA-Z]))?(?:\.?[)\]])?`,
+);

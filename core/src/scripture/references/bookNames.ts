@@ -1,0 +1,41 @@
+import { bcv_parser } from 'bible-passage-reference-parser/esm/bcv_parser.js';
+import * as english from 'bible-passage-reference-parser/esm/lang/en.js';
+import { BOOKS, type Book } from '../books';
+
+const ORDINALS = [/^(1|1st|i|first)$/i, /^(2|2n?d|ii|second)$/i, /^(3|3r?d|iii|third)$/i];
+const REMEMBERED_NAMES = 5000;
+
+let parser: bcv_parser | undefined;
+const families = new Map<string, Book[]>();
+
+const withoutNumber = (osis: string) => osis.replace(/^\d/, '');
+
+/**
+ * The parser knows hundreds of abbreviations and misspellings. It is asked about names only,
+ * because it guesses at numbers: "3 Peter" becomes 1 Peter, and "John 3:1000" becomes John 3.
+ */
+function askParser(name: string): Book[] {
+  parser ??= new bcv_parser(english);
+  for (const sample of [`${name} 1:1`, `1 ${name} 1:1`]) {
+    parser.parse(sample);
+    const whole = parser.osis_and_indices().find(({ indices }) => indices[0] === 0);
+    const osis = whole?.osis.split('.')[0];
+    if (osis) return BOOKS.filter((book) => withoutNumber(book.osis) === withoutNumber(osis));
+  }
+  return [];
+}
+
+/** Every book that goes by a name: one for "Rom", two for "Kings", four for "Jn". */
+export function booksCalled(name: string): Book[] {
+  const key = name.toLowerCase();
+  if (families.size > REMEMBERED_NAMES) families.clear();
+  const family = families.get(key) ?? askParser(key);
+  families.set(key, family);
+  return family;
+}
+
+/** Picks "2nd" or "II" out of a family, or its unnumbered book when there is no ordinal. */
+export function pickBook(family: readonly Book[], ordinal: string): Book | undefined {
+  const digit = ordinal && String(ORDINALS.findIndex((pattern) => pattern.test(ordinal)) + 1);
+  return family.find(({ osis }) => osis === digit + withoutNumber(osis));
+}

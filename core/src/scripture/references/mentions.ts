@@ -1,0 +1,61 @@
+import type { Book } from '../books';
+import type { TextRange } from '../types';
+import { booksCalled, pickBook } from './bookNames';
+
+/** A word that stands where a book's name would: before a number. */
+export interface Mention extends TextRange {
+  name: string;
+  numbered: boolean;
+  family: Book[];
+  book: Book | undefined;
+}
+
+const ORDINAL = String.raw`(?:(1st|2nd|3rd|4th|[23]d(?= )|[1-4])(\.?) {0,2}|(i{1,3}|first|second|third)(?:(\.) ?| {1,2}))`;
+const NAME = String.raw`(?:(?:st|saint)\.? )?(songs? of (?:songs?|sol[a-z]*)|s\.? of s(?:ol)?|acts of the apostles|[a-z]{2,16})`;
+const NUMBER_AHEAD = String.raw`(?= {0,3}\d|\b,? {0,3}(?:ch[a-z]{0,6}|v[a-z]{0,5})\.? {0,2}(?:\d|[ivxlc]{1,8}\b)|(?: {1,3}|\b)[ivxlc]{1,8}\b| (?:ch|v)[a-z]{0,6}\.? ?\d)`;
+const IN_PROSE = new RegExp(String.raw`\b${ORDINAL}?${NAME}\.?${NUMBER_AHEAD}`, 'gi');
+const TYPED = new RegExp(
+  String.raw`\b${ORDINAL}?${NAME}\.?(?:${NUMBER_AHEAD}|[:,](?= ?\d+\b(?! ?[a-z]{2}))|(?= ?(?:;|$)))`,
+  'gi',
+);
+const NUMBERING_WORD =
+  /^(?:ch(?:ap(?:ter)?|pt?)?s?|v(?:v|ss?|er(?:se)?s?)|[ivxlc]+|ff|and|to|thru|through|end)$/i;
+
+/** The "1" of "Genesis 1:1 John 1:1", "Psalm 1 John 3" or a list's "1. John 3:16" is not 1 John's. */
+function belongsElsewhere(text: string, start: number, dotted: boolean, previous?: Mention) {
+  const before = text.slice(Math.max(0, start - 6), start);
+  if (/\d(?::|[.-])$/.test(before)) return true;
+  if (previous?.book && start - previous.end <= 1) return true;
+  return dotted && /(?:^|\n)[ #>]*$/.test(before);
+}
+
+export function findMentions(text: string, typed: boolean): Mention[] {
+  const mentions: Mention[] = [];
+  for (const match of text.matchAll(typed ? TYPED : IN_PROSE)) {
+    const [whole, digits, digitsDot, word, wordDot, name = ''] = match;
+    if (NUMBERING_WORD.test(name)) continue;
+    const family = booksCalled(name);
+    const written = digits ?? word ?? '';
+    const dotted = !typed && Boolean(digitsDot ?? wordDot);
+    const standsAlone =
+      family.length < 2 ||
+      (pickBook(family, '') && belongsElsewhere(text, match.index, dotted, mentions.at(-1)));
+    const ordinal = standsAlone ? '' : written;
+    mentions.push({
+      start: match.index + (ordinal === written ? 0 : whole.lastIndexOf(name)),
+      end: match.index + whole.length,
+      name,
+      numbered: ordinal !== '',
+      family,
+      book: pickBook(family, ordinal),
+    });
+  }
+  return mentions;
+}
+
+/** Why a mention names no book. */
+export function bookProblem({ name, family }: Mention): string {
+  const names = family.map((book) => book.name);
+  const last = names.pop();
+  return last ? `Choose ${names.join(', ')} or ${last}` : `The KJV has no book called “${name}”`;
+}

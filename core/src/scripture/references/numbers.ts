@@ -1,0 +1,96 @@
+/** A number as written. A bare one is a chapter or a verse, depending on what came before it. */
+export interface Point {
+  chapter?: number;
+  verse?: number;
+  bare?: number;
+}
+
+/** One entry of a list such as "8:5-7, 13; 12:2". */
+export interface Entry {
+  joiner: string;
+  from: Point;
+  to?: Point | 'next' | 'end';
+  /** Where `from` stops, and where the whole entry does. */
+  fromEnd: number;
+  end: number;
+}
+
+const MAX_ENTRIES = 200;
+const sticky = (source: string) => new RegExp(source.replaceAll('_', ' {0,3}'), 'iy');
+
+const CHAPTER_WORD = String.raw`ch(?:ap(?:ter)?|pt?)?s?\.?`;
+const VERSE_WORD = String.raw`v(?:er(?:se)?s?|ss?|v)?\.?`;
+// "5a" is part of verse 5; "3rd", "40%" and "5,000" are not places.
+const NUMBER = String.raw`(\d{1,6})(?:[a-d]{1,2}\b|(?=ff?\b|to ?\d)|(?![\da-z%]|,000))`;
+const ROMAN = String.raw`(?=[ivxlc])(c?(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3}))\b`;
+
+const CHAPTER_AND_VERSE = sticky(
+  String.raw`(?:,?_${CHAPTER_WORD})?_(?:(\d{1,6})(?:_(?:[:.,;]|and)?_${VERSE_WORD}|_[:.])|${ROMAN}(?:\.?,?_${VERSE_WORD}|\.,|[.:, ]))_${NUMBER}`,
+);
+const SPACED = sticky(String.raw`_(\d{1,6})() ${NUMBER}(?!:)`);
+const CHAPTER = sticky(
+  String.raw`,?_${CHAPTER_WORD}_${NUMBER}|(?:,?_${CHAPTER_WORD})?_(?=[ivxlc]+\b)${ROMAN}(?![a-z'’])`,
+);
+const VERSE = sticky(String.raw`,?_${VERSE_WORD}_${NUMBER}`);
+const BARE = sticky(`_${NUMBER}`);
+const THROUGH = sticky(String.raw`_(?:--?|to|thru|through)`);
+const FOLLOWING = sticky(String.raw`_(?:(f)|ff|and following|(?:-|to)_(?:the )?end)\b`);
+const JOINER = sticky(String.raw`(?:\.(?=[,;]))?_([,;]_(?:and|&)|[,;&+/]|and)`);
+
+const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
+
+function fromRoman(numeral: string): number {
+  const values = Array.from(numeral.toLowerCase(), (letter) => ROMAN_DIGITS[letter] ?? 0);
+  return values.reduce((sum, value, i) => sum + (value < (values[i + 1] ?? 0) ? -value : value), 0);
+}
+
+interface Options {
+  /** "John 3 16" is a reference in a reference field, but not in a sentence. */
+  typed: boolean;
+  /** "v. 8" is verse 8 where no chapter is due, and chapter 5, verse 8 where one is. */
+  chapterKnown: boolean;
+}
+
+/** Reads the chapters and verses at the start of `text`, without judging whether they exist. */
+export function readEntries(text: string, { typed, chapterKnown }: Options): Entry[] {
+  let at = 0;
+
+  function take(pattern: RegExp) {
+    pattern.lastIndex = at;
+    const match = pattern.exec(text);
+    if (match) at = pattern.lastIndex;
+    return match;
+  }
+
+  function takePoint(verseFirst: boolean): Point | undefined {
+    const verse = verseFirst && take(VERSE);
+    if (verse) return { verse: Number(verse[1]) };
+    const place = take(CHAPTER_AND_VERSE) ?? (typed ? take(SPACED) : null) ?? take(CHAPTER);
+    if (place) {
+      const chapter = place[1] ? Number(place[1]) : fromRoman(place[2] ?? '');
+      return place[3] ? { chapter, verse: Number(place[3]) } : { chapter };
+    }
+    const bare = take(BARE);
+    return bare ? { bare: Number(bare[1]) } : undefined;
+  }
+
+  function takeRangeEnd(): Entry['to'] {
+    const following = take(FOLLOWING);
+    if (following) return following[1] ? 'next' : 'end';
+    return take(THROUGH) ? takePoint(true) : undefined;
+  }
+
+  const entries: Entry[] = [];
+  const roman = /^ *[ivxlc]+\b/i.test(text) && !chapterKnown;
+  let joiner: string | undefined = '';
+  while (joiner !== undefined && entries.length < MAX_ENTRIES) {
+    const from = takePoint(joiner ? !(roman && joiner === ';') : chapterKnown);
+    if (!from) break;
+    const fromEnd = at;
+    const to = takeRangeEnd();
+    if (!to) at = fromEnd;
+    entries.push({ joiner, from, to, fromEnd, end: at });
+    joiner = take(JOINER)?.[1];
+  }
+  return entries;
+}

@@ -1,0 +1,54 @@
+import type { PassageRef } from '../../schemas';
+import type { Book } from '../books';
+import { citedName } from '../format';
+import { plainText, VERSION } from '../plainText';
+import { bookProblem, findMentions } from './mentions';
+import { readEntries } from './numbers';
+import { resolveEntries, type Resolved } from './resolve';
+
+export type ParsedReference =
+  { ok: true; references: PassageRef[] } | { ok: false; message: string };
+
+const MAX_CHARACTERS = 2000;
+const HOW_TO = 'Give a book, chapter and verse, such as John 3:16';
+const VERSION_LABEL = new RegExp(String.raw`(\d|\b)${VERSION}(?![a-z]|\.? ?\d+(?:[:.]|$))`, 'gi');
+const BETWEEN_REFERENCES = /^(?:[\s.,;:&+/|()[\]"“”-]|\band\b)*$/i;
+
+function readPlaces(book: Book, text: string): Resolved {
+  const chapterKnown = book.verseCounts.length === 1;
+  const nameAlone = BETWEEN_REFERENCES.test(text);
+  if (nameAlone && chapterKnown) return readPlaces(book, '1ff');
+  if (nameAlone)
+    return { references: [], problem: `Add a chapter, such as ${citedName(book.name)} 1` };
+  const entries = readEntries(text, { typed: true, chapterKnown });
+  const rest = text.slice(entries.at(-1)?.end).trim();
+  if (rest === '-') return { references: [], problem: `End the range within ${book.name}` };
+  if (BETWEEN_REFERENCES.test(rest)) return resolveEntries(book, entries);
+  return {
+    references: [],
+    problem: `Couldn't read “${rest.replace(/^[,; ]+/, '')}” as a reference`,
+  };
+}
+
+/** Reads a field that holds only references. Nothing in it is skipped or guessed at. */
+export function parseReference(typed: string): ParsedReference {
+  if (typed.length > MAX_CHARACTERS)
+    return { ok: false, message: 'That is too long for a reference' };
+  const text = plainText(typed.normalize('NFKC'))
+    .replace(/\s+/g, ' ')
+    .replace(VERSION_LABEL, '$1')
+    .trim();
+  const [first, ...others] = findMentions(text, true);
+  if (!first || !BETWEEN_REFERENCES.test(text.slice(0, first.start))) {
+    return { ok: false, message: HOW_TO };
+  }
+  const mentions = [first, ...others.filter(({ family }) => family.length > 0)];
+  const references: PassageRef[] = [];
+  for (const [i, mention] of mentions.entries()) {
+    if (!mention.book) return { ok: false, message: bookProblem(mention) };
+    const places = readPlaces(mention.book, text.slice(mention.end, mentions[i + 1]?.start));
+    if (places.problem) return { ok: false, message: places.problem };
+    references.push(...places.references);
+  }
+  return { ok: true, references };
+}
