@@ -8,11 +8,28 @@ const config: ExpoConfig = {
   scheme: 'tertius',
   version: '1.0.0',
   description: 'Draft sermons in conversation, study the King James Bible, and preach offline.',
+  icon: './assets/icon.png',
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'app.tertius', supportsTablet: true, usesAppleSignIn: true },
-  android: { package: 'app.tertius' },
-  web: { output: 'single', lang: 'en', themeColor: NAVY },
-  plugins: ['expo-router', 'expo-font', 'expo-secure-store', 'expo-apple-authentication'],
+  android: {
+    package: 'app.tertius',
+    // Sermons hold pastoral details, and the account is their backup.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: NAVY,
+    },
+  },
+  web: { output: 'single', lang: 'en', themeColor: NAVY, favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-secure-store',
+    'expo-apple-authentication',
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 140, backgroundColor: NAVY }],
+  ],
   extra: { apiUrl: process.env.API_URL },
 };
 

@@ -1,5 +1,4 @@
 import { createAlertDialog } from '@gluestack-ui/core/alert-dialog/creator';
-import { OverlayProvider } from '@gluestack-ui/core/overlay/creator';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
@@ -57,45 +56,42 @@ export function ConfirmDialog({
   return (
     <ModalLayer label={title} onRequestClose={onClose}>
       <KeyboardAvoider>
-        <View className="flex-1">
-          <OverlayProvider>
-            <Dialog
-              isOpen
-              isKeyboardDismissable={false}
-              onClose={onClose}
-              className="h-full w-full items-center justify-center p-5"
+        <Dialog
+          isOpen
+          // Renders in place. gluestack's portal updates a frame late, and a field in it drops keys.
+          _experimentalOverlay
+          onClose={onClose}
+          className="flex-1 items-center justify-center p-5"
+        >
+          <Dialog.Backdrop aria-hidden tabIndex={-1} className="absolute inset-0 bg-black/50" />
+          <Dialog.Content
+            role="alertdialog"
+            aria-label={title}
+            className="max-h-full w-full max-w-[340px] gap-2 rounded-2xl border border-line bg-card p-6 web:outline-none"
+          >
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            <Dialog.Body
+              keyboardShouldPersistTaps="handled"
+              className="grow-0"
+              contentContainerClassName="gap-4"
             >
-              <Dialog.Backdrop aria-hidden tabIndex={-1} className="absolute inset-0 bg-black/50" />
-              <Dialog.Content
-                role="alertdialog"
-                aria-label={title}
-                className="max-h-full w-full max-w-[340px] gap-2 rounded-2xl border border-line bg-card p-6 web:outline-none"
-              >
-                <Text variant="title" role="heading">
-                  {title}
-                </Text>
-                <Dialog.Body
-                  keyboardShouldPersistTaps="handled"
-                  className="grow-0"
-                  contentContainerClassName="gap-4"
-                >
-                  {message ? <Text>{message}</Text> : null}
-                  {children}
-                </Dialog.Body>
-                <Dialog.Footer className="mt-4 flex-row flex-wrap justify-end gap-3">
-                  <Button variant="outline" label={cancelLabel ?? t('cancel')} onPress={onClose} />
-                  <Button
-                    variant={destructive ? 'danger' : 'primary'}
-                    label={confirmLabel}
-                    disabled={confirmDisabled}
-                    loading={loading}
-                    onPress={onConfirm}
-                  />
-                </Dialog.Footer>
-              </Dialog.Content>
-            </Dialog>
-          </OverlayProvider>
-        </View>
+              {message ? <Text>{message}</Text> : null}
+              {children}
+            </Dialog.Body>
+            <Dialog.Footer className="mt-4 flex-row flex-wrap justify-end gap-3">
+              <Button variant="outline" label={cancelLabel ?? t('cancel')} onPress={onClose} />
+              <Button
+                variant={destructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                disabled={confirmDisabled}
+                loading={loading}
+                onPress={onConfirm}
+              />
+            </Dialog.Footer>
+          </Dialog.Content>
+        </Dialog>
       </KeyboardAvoider>
     </ModalLayer>
   );

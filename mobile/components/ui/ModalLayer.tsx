@@ -1,10 +1,13 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { create } from 'zustand';
 import { useTheme } from '@/hooks/useTheme';
 import { resumeToast } from '@/lib/toast';
 import { ThemeScope } from './ThemeScope';
 import { ToastHost } from './ToastHost';
+
+const useLayers = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 interface ModalLayerProps {
   label: string;
@@ -18,7 +21,17 @@ interface ModalLayerProps {
  */
 export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps) {
   const theme = useTheme();
-  useEffect(() => resumeToast, []);
+  const id = useId();
+  const covered = useLayers(({ ids }) => ids.includes(id) && ids.at(-1) !== id);
+
+  useEffect(() => {
+    useLayers.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => {
+      useLayers.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+      resumeToast();
+    };
+  }, [id]);
+
   return (
     <Modal
       transparent
@@ -26,6 +39,7 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onRequestClose}
     >
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
@@ -76,7 +76,11 @@ export function SheetPanel({
     <>
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: 'black' }, dimming]} />
       <KeyboardAvoider>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
         <View
           pointerEvents="box-none"
           className={`w-full flex-1 self-center ${wide ? 'max-w-5xl' : 'max-w-xl'}`}
@@ -91,6 +95,8 @@ export function SheetPanel({
             animationConfigs={SLIDE}
             backgroundComponent={null}
             handleComponent={Handle}
+            // Leaves the container unclipped; a browser scrolls a clipped one to reach the focus.
+            detached
             enablePanDownToClose
             enableOverDrag={false}
             // Only the handle drags, so that lists, sliders and text selection inside keep their gestures.
