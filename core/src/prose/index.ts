@@ -1,4 +1,4 @@
-export { parseProse } from "./parseProse";
-export { findPrompts } from "./prompts";
-export { splitSpans } from "./splitSpans";
-export { BULLET, type Block, type BlockShape, type Span } from "./types";
+export { parseProse } from './parseProse';
+export { findPrompts } from './prompts';
+export { splitSpans } from './splitSpans';
+export { BULLET, textOf, type Block, type Span } from './types';

@@ -14,13 +14,16 @@ export interface Span extends TextRange {
 }
 
 export type BlockShape =
-  | { type: "paragraph" }
-  | { type: "quote" }
-  | { type: "heading"; level: number }
+  | { type: 'paragraph' }
+  | { type: 'quote' }
+  | { type: 'heading'; level: number }
   /** One item of a list. `marker` is "•", or the number as it was typed ("3."). */
-  | { type: "listItem"; marker: string; depth: number };
+  | { type: 'listItem'; marker: string; depth: number };
 
 /** `start` and `end` cover the block's whole source, its opening mark included. */
 export type Block = BlockShape & { spans: Span[]; start: number; end: number };
 
-export const BULLET = "•";
+export const BULLET = '•';
+
+export const textOf = (spans: readonly { text: string }[]) =>
+  spans.map(({ text }) => text).join('');
