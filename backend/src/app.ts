@@ -9,9 +9,13 @@ import { requireToken } from './middleware/token';
 import { accountRoutes } from './routes/account';
 import { authRoutes } from './routes/auth';
 import { browserAppRoutes } from './routes/browserApp';
+import { documentRoutes } from './routes/documents';
 import { healthRoutes } from './routes/health';
 import { openApiRoutes } from './routes/openApi';
 import { platformAuthRoutes } from './routes/platformAuth';
+import { sectionRoutes } from './routes/sections';
+import { sermonRoutes } from './routes/sermons';
+import { syncRoutes } from './routes/sync';
 import type { App } from './routes/types';
 import type { Deps } from './services/deps';
 
@@ -21,6 +25,10 @@ const ROUTES: ((app: App, deps: Deps) => void | Promise<void>)[] = [
   authRoutes,
   platformAuthRoutes,
   accountRoutes,
+  documentRoutes,
+  sermonRoutes,
+  sectionRoutes,
+  syncRoutes,
 ];
 
 export interface AppOptions {

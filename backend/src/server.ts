@@ -1,5 +1,6 @@
 import { buildApp, type AppOptions } from './app';
-import { closeDatabase, migrateDatabase, pingDatabase } from './models/database';
+import { startScheduler } from './jobs/scheduler';
+import { closeDatabase, migrateDatabase, pingDatabase, withSchemaLock } from './models/database';
 import type { Deps } from './services/deps';
 import { reasonOf, StartupError } from './startupError';
 
@@ -11,10 +12,15 @@ export async function serve(deps: Deps, options?: AppOptions): Promise<string> {
       `The database doesn't answer (${reasonOf(error)}). Start PostgreSQL, or correct DATABASE_URL.`,
     );
   });
-  await migrateDatabase(db);
+  await migrateDatabase(db).catch((error: unknown) => {
+    throw new StartupError(
+      `The database can't be migrated (${reasonOf(error)}). Check that DATABASE_URL names Tertius's own database, and a role that owns it.`,
+    );
+  });
 
   const app = await buildApp(deps, options);
   await app.ready();
+  const scheduler = await withSchemaLock(db, () => startScheduler(deps, app.log));
   const url = await app.listen({ host: config.host, port: config.port }).catch((error: unknown) => {
     throw new StartupError(`It can't listen (${reasonOf(error)}). Choose another HOST or PORT.`);
   });
@@ -23,7 +29,7 @@ export async function serve(deps: Deps, options?: AppOptions): Promise<string> {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
   void stopRequested.then(async () => {
-    await app.close();
+    await Promise.allSettled([app.close(), scheduler.stop()]);
     await closeDatabase(db);
     process.exit();
   });

@@ -47,14 +47,21 @@ export async function pingDatabase(db: Database): Promise<void> {
   await db.execute(sql`select 1`);
 }
 
-/** Processes that start together take turns; the later ones find nothing left to do. */
-export async function migrateDatabase(db: Database): Promise<void> {
+/** Processes that start together change the schema in turn; the later ones find nothing to do. */
+export async function withSchemaLock<Result>(
+  db: Database,
+  work: () => Promise<Result>,
+): Promise<Result> {
   const client = await db.$client.connect();
   try {
-    await client.query(`select pg_advisory_lock(hashtext('tertius migrations'))`);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS });
+    await client.query(`select pg_advisory_lock(hashtext('tertius schema'))`);
+    return await work();
   } finally {
     // Closing the connection frees its lock.
     client.release(true);
   }
+}
+
+export function migrateDatabase(db: Database): Promise<void> {
+  return withSchemaLock(db, () => migrate(db, { migrationsFolder: MIGRATIONS }));
 }
