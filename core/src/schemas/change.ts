@@ -33,7 +33,13 @@ const newSectionSchema = z.object({
 });
 export type NewSection = z.infer<typeof newSectionSchema>;
 
-export const sectionPatchSchema = z.object({ body, updatedAt: timeSchema, base: base.optional() });
+export const sectionPatchSchema = z.object({
+  body,
+  updatedAt: timeSchema,
+  base: base.optional(),
+  sentAt: timeSchema.optional(),
+});
+export type SectionPatch = z.infer<typeof sectionPatchSchema>;
 
 /** One thing that the preacher did, as it waits in the outbox and travels to the server. */
 export const changeSchema = z.discriminatedUnion('type', [

@@ -64,6 +64,10 @@ export const sermonSchema = z.object({
 });
 export type Sermon = z.infer<typeof sermonSchema>;
 
+/** A sermon as the list holds it: a thousand of these must stay small. */
+export const sermonSummarySchema = sermonSchema.omit({ notes: true });
+export type SermonSummary = z.infer<typeof sermonSummarySchema>;
+
 export const sectionSchema = z.object({
   id: idSchema,
   sermonId: idSchema,
