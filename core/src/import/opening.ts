@@ -1,6 +1,6 @@
 import { parseDetails } from '../export';
 import { LIMITS } from '../schemas';
-import { findReferences, formatReferences } from '../scripture';
+import { findReferences, formatReferences, parseReference } from '../scripture';
 import { countWords } from '../text';
 import type { Part } from './parts';
 import { namedKind } from './sections';
@@ -36,7 +36,11 @@ function opensWithTitle([first, ...rest]: Part[]): boolean {
 /** The sermon's text, if a line at the top names it or quotes it. A passing mention is no proof. */
 function evidentPassages(lines: string[]): string | null {
   for (const line of lines.filter((each) => isShort(each) || /^[“"]/.test(each))) {
-    const references = findReferences(line).flatMap((found) => found.references);
+    // A line that is only a reference may be spelled in ways that would be doubtful in a sentence.
+    const alone = /\d/.test(line) ? parseReference(line.replace(/^([^,]*[A-Za-z]),/, '$1')) : null;
+    const references = alone?.ok
+      ? alone.references
+      : findReferences(line).flatMap((found) => found.references);
     const passages = references.length > 0 ? formatReferences(references) : '';
     if (passages && passages.length <= LIMITS.sourceText) return passages;
   }

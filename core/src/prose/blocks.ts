@@ -1,4 +1,4 @@
-import { BULLET, type BlockShape } from "./types";
+import { BULLET, type BlockShape } from './types';
 
 export interface SourceBlock {
   shape: BlockShape;
@@ -19,20 +19,20 @@ function readOpening(line: string): { shape: BlockShape; markLength: number } {
   const heading = HEADING.exec(line);
   if (heading?.[1]) {
     return {
-      shape: { type: "heading", level: heading[1].length },
+      shape: { type: 'heading', level: heading[1].length },
       markLength: heading[0].length,
     };
   }
   const quote = QUOTE.exec(line);
-  if (quote) return { shape: { type: "quote" }, markLength: quote[0].length };
+  if (quote) return { shape: { type: 'quote' }, markLength: quote[0].length };
 
   const item = DIVIDER.test(line) ? null : ITEM.exec(line);
-  if (!item) return { shape: { type: "paragraph" }, markLength: 0 };
-  const [mark, indent = "", marker = BULLET] = item;
-  const columns = indent.replaceAll("\t", "    ").length;
+  if (!item) return { shape: { type: 'paragraph' }, markLength: 0 };
+  const [mark, indent = '', marker = BULLET] = item;
+  const columns = indent.replaceAll('\t', '    ').length;
   const depth = Math.min(DEEPEST_ITEM, Math.round(columns / 4));
   return {
-    shape: { type: "listItem", marker, depth },
+    shape: { type: 'listItem', marker, depth },
     markLength: mark.length,
   };
 }
@@ -43,31 +43,22 @@ function readOpening(line: string): { shape: BlockShape; markLength: number } {
  */
 export function splitBlocks(source: string): SourceBlock[] {
   const blocks: SourceBlock[] = [];
-  let open: SourceBlock | null = null;
+  let afterBlank = true;
   let next = 0;
 
-  for (const rawLine of source.split("\n")) {
+  for (const rawLine of source.split('\n')) {
     const start = next;
     next += rawLine.length + 1;
     const line = rawLine.trimEnd();
     const { shape, markLength } = readOpening(line);
     const end = start + line.length;
+    const last = blocks.at(-1);
+    const runsOn = shape.type === 'paragraph' || shape.type === 'quote';
+    const blank = markLength === line.length;
 
-    if (markLength === line.length) {
-      open = null;
-    } else if (open?.shape.type === shape.type) {
-      open.end = end;
-    } else {
-      const block: SourceBlock = {
-        shape,
-        start,
-        textStart: start + markLength,
-        end,
-      };
-      blocks.push(block);
-      open =
-        shape.type === "paragraph" || shape.type === "quote" ? block : null;
-    }
+    if (!blank && !afterBlank && runsOn && last?.shape.type === shape.type) last.end = end;
+    else if (!blank) blocks.push({ shape, start, textStart: start + markLength, end });
+    afterBlank = blank;
   }
   return blocks;
 }

@@ -7,6 +7,8 @@ export const exportRequestSchema = z.object({
   format: z.enum(['pdf', 'docx', 'txt']),
   content: z.enum(EXPORT_CONTENTS),
   paper: z.enum(['letter', 'a4']).default('letter'),
+  /** The file is for the Share choice, and is recorded as that. */
+  share: z.boolean().optional(),
 });
 export type ExportRequest = z.infer<typeof exportRequestSchema>;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];

@@ -3,4 +3,11 @@ export interface OutgoingFile {
   name: string;
   mimeType: string;
   content: Uint8Array | string;
+  /** Meant for another person. Only a browser treats that differently from saving. */
+  toSend?: boolean;
+}
+
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array<ArrayBuffer>;
 }

@@ -21,7 +21,14 @@ export async function exportSermon(
 
   const bytes = await workers.run('writeFile', { doc, format, content, paper });
   const createdAt = deps.clock.now().toISOString();
-  await saveExportRecord(deps.db, { id: nanoid(), userId, sermonId, format, content, createdAt });
+  await saveExportRecord(deps.db, {
+    id: nanoid(),
+    userId,
+    sermonId,
+    format: request.share ? 'share' : format,
+    content,
+    createdAt,
+  });
   return {
     name: fileNameFor(doc.sermon.title, format, content),
     type: format === 'txt' ? `${MIME_TYPES.txt}; charset=utf-8` : MIME_TYPES[format],

@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
+import { withQuickLayout } from './quickLayout';
 
 export interface Face {
   bold?: boolean;
@@ -34,21 +36,28 @@ const UNITS =
   /\p{sc=Hebrew}+(?: \p{sc=Hebrew}+)*|[\p{L}\p{M}]+|\p{RI}{2}|\p{ExtPict}(?:\p{EMod}|\u200D\p{ExtPict})*|./gsu;
 const ALL_IN_LORA = /^[\n -~À-ÿ‘’“”–—…·•]*$/;
 
+export const isAllInLora = (text: string) => ALL_IN_LORA.test(text);
+
 const { resolve } = createRequire(import.meta.url);
 const opened = new Map<string, Font>();
+
+function readFont(file: string): Font {
+  const font = create(readFileSync(resolve(file)));
+  if ('fonts' in font) throw new Error(`${file} holds more than one font.`);
+  return withQuickLayout(font);
+}
 
 function openFont(family: (typeof FAMILIES)[number], { bold, italic }: Face): Font {
   const style = (bold ? '700Bold' : '400Regular') + (italic && family.hasItalic ? '_Italic' : '');
   const file = `@expo-google-fonts/${family.folder}/${style}/${family.name}_${style}.ttf`;
-  const font = opened.get(file) ?? openSync(resolve(file));
-  if ('fonts' in font) throw new Error(`${file} holds more than one font.`);
+  const font = opened.get(file) ?? readFont(file);
   opened.set(file, font);
   return font;
 }
 
 /** Cuts text into stretches, each with a font that has all of its characters. */
 export function chooseFonts(text: string, face: Face): { text: string; font: Font }[] {
-  if (ALL_IN_LORA.test(text)) return [{ text, font: openFont(FAMILIES[0], face) }];
+  if (isAllInLora(text)) return [{ text, font: openFont(FAMILIES[0], face) }];
 
   return (text.match(UNITS) ?? []).flatMap((unit) => {
     const characters = Array.from(unit);

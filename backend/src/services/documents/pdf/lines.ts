@@ -2,9 +2,10 @@ import type { Run } from '@tertius/core/export';
 import { splitSpans, textOf } from '@tertius/core/prose';
 import { LineBreaker } from 'linebreak';
 import type { Typography } from '../typography';
-import { canJoin, inVisualOrder, toStretches, type Stretch } from './stretches';
+import type { Ruler } from './ruler';
+import { canJoin, inVisualOrder, toStretches, type Piece, type Stretch } from './stretches';
 
-export type Line = (Stretch & { width: number })[];
+export type Line = (Piece & { width: number })[];
 
 const LETTERS = /\P{M}\p{M}{0,8}|./gsu;
 /** Longer than any line, so not worth measuring whole. */
@@ -28,19 +29,16 @@ function toWords(stretches: Stretch[]): Stretch[][] {
  * Breaks a paragraph into lines. PDFKit's own wrapping takes one font at a time, knows nothing
  * of direction, and draws as it goes, which leaves no way to keep a heading with its text.
  */
-export function breakLines(
-  pdf: PDFKit.PDFDocument,
-  runs: Run[],
-  type: Typography,
-  room: number,
-): Line[] {
+export function breakLines(ruler: Ruler, runs: Run[], type: Typography, room: number): Line[] {
   const lines: Line[] = [];
   let line: Line = [];
 
-  const measure = (part: Stretch, text: string) => ({
-    ...part,
+  const measure = ({ font, mark, level }: Piece, text: string) => ({
     text,
-    width: pdf.font(part.font, type.size).widthOfString(text),
+    font,
+    mark,
+    level,
+    width: ruler(font, text) * type.size,
   });
 
   function endLine() {

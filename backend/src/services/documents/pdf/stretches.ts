@@ -3,17 +3,21 @@ import { textOf } from '@tertius/core/prose';
 import bidiFactory from 'bidi-js';
 import type { Font } from 'fontkit';
 import type { Typography } from '../typography';
-import { chooseFonts } from './fonts';
+import { chooseFonts, isAllInLora } from './fonts';
 
-/** Text in one font and one direction, with its offsets in the paragraph. */
-export interface Stretch {
+/** Text in one font and one direction. */
+export interface Piece {
   text: string;
-  start: number;
-  end: number;
   font: Font;
   mark: Run['mark'];
   /** Its level in Unicode's bidirectional algorithm: odd runs from right to left. */
   level: number;
+}
+
+/** A piece with its offsets in the paragraph. */
+export interface Stretch extends Piece {
+  start: number;
+  end: number;
 }
 
 const bidi = bidiFactory();
@@ -21,10 +25,10 @@ const HEBREW = /\p{sc=Hebrew}/u;
 // Soft hyphens, direction marks and the like. The joiner stays because it builds emoji.
 const INVISIBLE = /(?!\u200D)\p{Default_Ignorable_Code_Point}/gu;
 
-export const isRightToLeft = ({ level }: Stretch) => level % 2 === 1;
+export const isRightToLeft = ({ level }: Piece) => level % 2 === 1;
 
 /** Whether two neighbours can be drawn as one. Only the Hebrew font reverses its own text. */
-export const canJoin = (a: Stretch, b: Stretch) =>
+export const canJoin = (a: Piece, b: Piece) =>
   a.font === b.font &&
   a.mark === b.mark &&
   a.level === b.level &&
@@ -32,7 +36,9 @@ export const canJoin = (a: Stretch, b: Stretch) =>
 
 export function toStretches(runs: Run[], type: Typography): Stretch[] {
   const pieces = runs.flatMap(({ text, bold, italic, mark }) => {
-    const printed = text.replace(INVISIBLE, '').replaceAll('\t', '    ').normalize();
+    const printed = isAllInLora(text)
+      ? text
+      : text.replace(INVISIBLE, '').replaceAll('\t', '    ').normalize();
     const face =
       mark === 'verify'
         ? { bold: true }
@@ -41,7 +47,7 @@ export function toStretches(runs: Run[], type: Typography): Stretch[] {
     return chooseFonts(printed, face).map((piece) => ({ ...piece, mark }));
   });
   const whole = textOf(pieces);
-  const levels = HEBREW.test(whole) ? bidi.getEmbeddingLevels(whole, 'ltr').levels : [];
+  const levels = isAllInLora(whole) ? [] : bidi.getEmbeddingLevels(whole, 'ltr').levels;
 
   const stretches: Stretch[] = [];
   for (const { text, font, mark } of pieces) {
@@ -60,7 +66,7 @@ export function toStretches(runs: Run[], type: Typography): Stretch[] {
 }
 
 /** Puts one line's stretches in the order that they are seen, from the left. */
-export function inVisualOrder<S extends Stretch>(line: S[], level = 0): S[] {
+export function inVisualOrder<S extends Piece>(line: S[], level = 0): S[] {
   const groups: S[][] = [];
   let deeper: S[] = [];
   for (const stretch of [...line, null]) {

@@ -28,12 +28,12 @@ function descendants(elements: WordElement[], type: string): WordElement[] {
 }
 
 function runsOf(paragraph: WordElement, notes: Map<WordElement, string>): Run[] {
-  return descendants([paragraph], 'run').flatMap((run) => {
-    // Markers are worked out afresh from the words, so an exported one must not become text.
-    if (run.styleName === RUN_STYLE_NAMES.verify) return [];
+  return descendants([paragraph], 'run').flatMap((run, index, runs) => {
     const text = (run.children ?? [])
       .map((child) => child.value ?? CHARACTERS[child.type] ?? notes.get(child) ?? '')
       .join('');
+    // Markers are worked out afresh from the words, so an exported one goes, with its space.
+    if (runs[text === ' ' ? index + 1 : index]?.styleName === RUN_STYLE_NAMES.verify) return [];
     return text ? [{ text, bold: run.isBold, italic: run.isItalic }] : [];
   });
 }

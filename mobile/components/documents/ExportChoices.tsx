@@ -1,0 +1,77 @@
+import {
+  EXPORT_CONTENTS,
+  EXPORT_FORMATS,
+  type ExportContent,
+  type ExportFormat,
+} from '@tertius/core/schemas';
+import Copy from 'lucide-react-native/icons/copy';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
+import Type from 'lucide-react-native/icons/type';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, OptionRow, Segments } from '@/components/ui';
+import { useExport } from '@/hooks/documents/useExport';
+import { Problem } from './Problem';
+
+const ICONS = { pdf: FileText, docx: FilePen, txt: Type, clipboard: Copy, share: Share };
+
+interface ExportChoicesProps {
+  sermonId: string;
+  /** False while the sheet slides away, when the second half of a double tap would land. */
+  active: boolean;
+  onDone: () => void;
+}
+
+export function ExportChoices({ sermonId, active, onDone }: ExportChoicesProps) {
+  const { t } = useTranslation('documents');
+  const [content, setContent] = useState<ExportContent>('full');
+  const { run, running, failure, online } = useExport(sermonId, onDone);
+
+  function choose(choice: ExportFormat) {
+    if (active) void run(choice, content);
+  }
+
+  const mustWait = (choice: ExportFormat) => !online && (choice === 'pdf' || choice === 'docx');
+
+  function hintOf(choice: ExportFormat) {
+    if (running === choice) return t('export.working');
+    if (mustWait(choice)) return t('export.needsConnection');
+    return !online && choice === 'share' ? t('export.shareOffline') : t(`export.hint.${choice}`);
+  }
+
+  return (
+    <>
+      <Segments
+        label={t('export.include')}
+        options={EXPORT_CONTENTS.map((value) => ({ value, label: t(`export.content.${value}`) }))}
+        value={content}
+        onChange={setContent}
+      />
+      {failure && (
+        <Problem message={failure.message}>
+          {failure.textWouldWork && (
+            <Button
+              label={t('export.textInstead')}
+              variant="outline"
+              size="sm"
+              onPress={() => choose('txt')}
+            />
+          )}
+        </Problem>
+      )}
+      {EXPORT_FORMATS.map((choice) => (
+        <OptionRow
+          key={choice}
+          icon={ICONS[choice]}
+          label={t(`export.choice.${choice}`)}
+          hint={hintOf(choice)}
+          loading={running === choice}
+          disabled={mustWait(choice)}
+          onPress={() => choose(choice)}
+        />
+      ))}
+    </>
+  );
+}
