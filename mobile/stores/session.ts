@@ -1,5 +1,5 @@
 import type { User } from '@tertius/core/schemas';
-import { create } from 'zustand';
+import { create, type StoreApi } from 'zustand';
 
 /** Why the server ended a session, for Sign-in to explain. */
 export type SessionEnding = 'expired' | 'accountDeleted';
@@ -16,3 +16,11 @@ export const useSession = create<SessionState>(() => ({
   user: null,
   ending: null,
 }));
+
+/** Empties an interface store whenever the account changes, so that the next one sees none of it. */
+export function resetOnSignOut<State>(store: StoreApi<State>): void {
+  useSession.subscribe((now, before) => {
+    if (before.user && now.user?.id !== before.user.id)
+      store.setState(store.getInitialState(), true);
+  });
+}

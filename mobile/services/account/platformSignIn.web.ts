@@ -1,5 +1,5 @@
 import { platformRequestSchema } from '@tertius/core/schemas';
-import { readJson } from '@/lib/readJson';
+import { readJson } from '@/services/storage/readJson';
 import { identityTokenIn } from './identityToken';
 import type { PlatformSignIn } from './types';
 
@@ -18,7 +18,7 @@ export const platformSignIn: PlatformSignIn = {
   },
 
   takeReturnedProof() {
-    const attempt = readJson(sessionStorage.getItem(KEY) ?? '', attemptSchema);
+    const attempt = readJson(attemptSchema, sessionStorage.getItem(KEY) ?? '');
     sessionStorage.removeItem(KEY);
     const identityToken = identityTokenIn(location.href);
     if (!attempt || !identityToken) return null;

@@ -1,6 +1,6 @@
 import { MESSAGES, type Session } from '@tertius/core/schemas';
 import { z } from 'zod';
-import { readJson } from '@/lib/readJson';
+import { readJson } from '@/services/storage/readJson';
 import { ApiError, unreachable } from '@/services/api/ApiError';
 import type { Authority } from '@/services/api/types';
 import { usePulpit } from '@/stores/pulpit';
@@ -16,7 +16,7 @@ export interface SessionKeeper extends Authority {
   restore(): void;
   start(session: Session): Promise<void>;
   /** Signs out on this device and removes the account's data from it. */
-  end(ending?: 'accountDeleted'): Promise<void>;
+  end(userId: string, ending?: 'accountDeleted'): Promise<void>;
 }
 
 export function createSessionKeeper(
@@ -24,7 +24,7 @@ export function createSessionKeeper(
   wipe: (userId: string) => Promise<void>,
 ): SessionKeeper {
   const userId = () => useSession.getState().user?.id ?? null;
-  const storedToken = async () => readJson((await tokens.read()) ?? '', storedTokenSchema);
+  const storedToken = async () => readJson(storedTokenSchema, (await tokens.read()) ?? '');
 
   // Changes run one at a time, so that a slow wipe can't catch the sign-in that follows it.
   let lastChange: Promise<unknown> = Promise.resolve();
@@ -39,12 +39,11 @@ export function createSessionKeeper(
     useSession.setState({ status: user ? 'signedIn' : 'signedOut', user, ending });
   }
 
-  async function close(ending: SessionEnding | null) {
-    const leaving = userId();
+  async function close(leaving: string, ending: SessionEnding | null) {
     savedUser.clear();
     showSavedUser(ending);
     // An expired session's unsynced work waits on the device for the account's next sign-in.
-    const wiping = leaving && ending !== 'expired' ? wipe(leaving) : Promise.resolve();
+    const wiping = ending === 'expired' ? Promise.resolve() : wipe(leaving);
     await Promise.all([tokens.clear(), wiping]);
   }
 
@@ -52,7 +51,8 @@ export function createSessionKeeper(
   function closeIfCurrent(token: string | undefined, ending: SessionEnding) {
     afterPreaching(() => {
       void inTurn(async () => {
-        if (userId() && (await storedToken())?.token === token) await close(ending);
+        const leaving = userId();
+        if (leaving && (await storedToken())?.token === token) await close(leaving, ending);
       });
     });
   }
@@ -76,7 +76,7 @@ export function createSessionKeeper(
         showSavedUser();
       }),
 
-    end: (ending) => inTurn(() => close(ending ?? null)),
+    end: (leaving, ending) => inTurn(() => close(leaving, ending ?? null)),
 
     async tokenFor(wanted) {
       // A keychain that can't be read just now fails the call, and signs nobody out.

@@ -1,6 +1,6 @@
 import { errorSchema } from '@tertius/core/schemas';
 import { i18n } from '@/lib/i18n';
-import { readJson } from '@/lib/readJson';
+import { readJson } from '@/services/storage/readJson';
 
 /** A failed call, with a message fit to show. Status 0 means that our server did not answer. */
 export class ApiError extends Error {
@@ -21,7 +21,7 @@ export function unreachable(): ApiError {
 
 /** Anything but our server's own form of error comes from a proxy or a Wi-Fi portal on the way. */
 export function refusalOf(status: number, text: string): ApiError {
-  const body = readJson(text, errorSchema);
+  const body = readJson(errorSchema, text);
   return body ? new ApiError(status, body.code, body.message) : unreachable();
 }
 

@@ -1,4 +1,4 @@
-import { readJson } from '@/lib/readJson';
+import { readJson } from '@/services/storage/readJson';
 import { ApiError, refusalOf, unreachable } from './ApiError';
 import type {
   Api,
@@ -70,8 +70,8 @@ function createCalls(
   return {
     async json(method, path, options) {
       const answer = readJson(
-        await call(method, path, options, (reply) => reply.text()),
         options.schema,
+        await call(method, path, options, (reply) => reply.text()),
       );
       if (answer === undefined) throw unreachable();
       return answer;

@@ -1,0 +1,1 @@
+export { PreachingScreen as default } from '@/components/settings/PreachingScreen';
