@@ -1,0 +1,72 @@
+import { SECTION_KINDS, type Draft, type SermonDoc } from '@tertius/core/schemas';
+import { draftOf } from '@tertius/core/sync';
+import { countWords } from '@tertius/core/text';
+import { z } from 'zod';
+import type { Block } from '../prompting/blocks';
+import type { KeyedSection } from '../prompting/material';
+import { headingLine, line } from '../replies';
+import { sum } from './budgets';
+
+/** What the model says of a section before it is written. */
+export const sketchReply = z.object({
+  kind: z.enum(SECTION_KINDS).exclude(['title']),
+  heading: headingLine,
+  claim: line(),
+  verses: z.array(line()).meta({ maxItems: 3 }),
+  image: line(),
+  handover: line(),
+});
+
+export const SKETCH_WORDS = 70;
+
+export interface Work extends Omit<z.infer<typeof sketchReply>, 'kind' | 'heading'> {
+  /** What to change, in a section that already has text. */
+  direction: string;
+  words: number;
+}
+
+export interface PlannedSection extends KeyedSection {
+  /** Absent when the section stays as it is. */
+  work?: Work;
+}
+
+export interface Plan extends Draft {
+  sections: PlannedSection[];
+}
+
+/** Whether a chat revision may rewrite or remove a section. */
+export const isOpen = ({ fixed, kind }: PlannedSection) => !fixed && kind !== 'title';
+
+export const plannedWords = ({ sections }: Plan) =>
+  sum(sections.map(({ body, work }) => work?.words ?? countWords(body)));
+
+export function keyedSections(doc: SermonDoc): KeyedSection[] {
+  const fixed = new Set(doc.sections.filter((each) => each.editedByUser).map(({ id }) => id));
+  return draftOf(doc).sections.map((section, index) => ({
+    ...section,
+    key: `s${index}`,
+    fixed: fixed.has(section.id),
+  }));
+}
+
+function describe({ key, kind, heading, body, outline, work }: PlannedSection): string {
+  const said = outline?.keyPoints.join('; ');
+  const fields =
+    kind === 'title'
+      ? { Title: body, 'Big idea': said }
+      : {
+          [`${key}, ${kind}`]: heading || 'untitled',
+          Claim: work?.claim || said,
+          Verses: work?.verses.join('; '),
+          Image: work?.image,
+          'Hand-over': work?.handover,
+          Direction: work?.direction,
+        };
+  return Object.entries(fields)
+    .flatMap(([name, value]) => (value ? [`${name}: ${value}`] : []))
+    .join('\n');
+}
+
+export function planBlock(tag: string, sections: PlannedSection[]): Block {
+  return { tag, content: sections.map(describe).join('\n\n'), whole: true };
+}

@@ -1,0 +1,45 @@
+import { LIMITS } from '@tertius/core/schemas';
+import { countWords } from '@tertius/core/text';
+import { divideWords, fewestSections, isOnLength, sum, WEIGHTS, wordsFor } from './budgets';
+import { isOpen, plannedWords, type Plan, type Work } from './plan';
+
+const SAME_MATTER: Omit<Work, 'words'> = {
+  claim: '',
+  verses: [],
+  image: '',
+  handover: '',
+  direction: '',
+};
+
+function allowedLength(minutes: number): number {
+  const stepped = Math.round(minutes / LIMITS.stepMinutes) * LIMITS.stepMinutes;
+  return Math.min(LIMITS.maxMinutes, Math.max(LIMITS.minMinutes, stepped));
+}
+
+/** Gives a plan a new length, sharing what the fixed text leaves among the other sections. */
+export function resize(plan: Plan, minutes: number): Plan {
+  const targetLengthMin = allowedLength(minutes);
+  const goal = wordsFor(targetLengthMin);
+  if (targetLengthMin === plan.targetLengthMin && isOnLength(plannedWords(plan), goal)) return plan;
+
+  const open = plan.sections.filter(isOpen);
+  const fixedWords = sum(
+    plan.sections.map((section) => (isOpen(section) ? 0 : countWords(section.body))),
+  );
+  const budgets = divideWords(
+    goal - fixedWords,
+    open.map(({ kind }) => WEIGHTS[kind]),
+  );
+  const sections = plan.sections.map((section) => {
+    const words = budgets[open.indexOf(section)];
+    return words ? { ...section, work: { ...(section.work ?? SAME_MATTER), words } } : section;
+  });
+  return { ...plan, targetLengthMin, sections };
+}
+
+/** How many more sections a resized plan needs to reach its length. */
+export function sectionsLacking(plan: Plan): number {
+  const goal = wordsFor(plan.targetLengthMin);
+  const planned = plannedWords(plan);
+  return planned < goal * 0.95 ? fewestSections(goal - planned) : 0;
+}

@@ -1,0 +1,93 @@
+import { countWords } from '@tertius/core/text';
+import type { Job } from '../job';
+import type { Block } from '../prompting/blocks';
+import type { Briefing } from '../prompting/compose';
+import { draftBlock } from '../prompting/material';
+import { template } from '../prompting/templates';
+import { OUTLINE_WORDS, sectionReply, toOutline } from '../replies';
+import { referencesIn, resolve, versesBlock } from '../scripture/grounding';
+import type { Checkpoint } from './checkpoint';
+import { wordsToAskFor } from './fit';
+import { planBlock, type Plan, type PlannedSection, type Work } from './plan';
+
+const PARAGRAPH_WORDS = 70;
+
+/** What the calls for one plan share. */
+export interface Desk {
+  job: Job;
+  plan: Plan;
+  briefing: Briefing;
+  request: Block[];
+  checkpoint: Checkpoint;
+}
+
+/** The plan's sections, with the new text of those that are finished. */
+export function sectionsSoFar({ plan, checkpoint }: Desk): PlannedSection[] {
+  return plan.sections.map((section) => {
+    const { body, outline } = checkpoint.written(section.key) ?? section;
+    return { ...section, body, outline };
+  });
+}
+
+function guidance({ body }: PlannedSection, work: Work, isRefit: boolean): string {
+  const count = countWords(body);
+  if (count === 0) return '';
+  if (!isRefit && (work.direction || work.claim)) return template('rewrite');
+  return template(count < work.words ? 'lengthen' : 'shorten', { count });
+}
+
+/** Writes a section into the checkpoint, or refits the one there and keeps the nearer of the two. */
+export async function writeSection(
+  desk: Desk,
+  section: PlannedSection,
+  work: Work,
+  preview?: (written?: string) => Promise<void>,
+): Promise<void> {
+  const { job, plan, briefing, checkpoint } = desk;
+  const { key, kind, heading } = section;
+  const earlier = checkpoint.written(key);
+  const words = wordsToAskFor(work.words, earlier?.yield);
+  const own = [
+    await versesBlock('verses', [...resolve(work.verses), ...referencesIn(section.body)]),
+    { tag: 'current', content: await job.quoter.collapse(section.body), whole: true },
+    planBlock('yours', [section]),
+  ];
+  const instructions = template('section', {
+    key,
+    kind,
+    craft: template(`kinds/${kind}`),
+    work: guidance(section, work, earlier !== undefined),
+    words,
+    paragraphs: Math.max(2, Math.round(words / PARAGRAPH_WORDS)),
+  });
+  const isFinished = (other: PlannedSection) =>
+    other.kind !== 'title' &&
+    other.key !== key &&
+    (!other.work || checkpoint.written(other.key) !== undefined);
+  const missOf = (body: string) => Math.abs(countWords(body) - work.words);
+
+  await job.ask({
+    prompt: () => ({
+      briefing,
+      material: [
+        planBlock('plan', plan.sections),
+        ...desk.request,
+        draftBlock(sectionsSoFar(desk), isFinished),
+        ...own,
+      ],
+      task: 'section',
+      instructions,
+      replyWords: words + OUTLINE_WORDS,
+    }),
+    reply: sectionReply,
+    preview: (soFar) => preview?.(soFar.get('body')),
+    async accept(reply) {
+      const body = await job.quoter.expand(reply.body);
+      const nearer =
+        earlier && missOf(earlier.body) < missOf(body)
+          ? earlier
+          : { body, outline: toOutline(heading, reply.outline) };
+      await checkpoint.keep(key, { ...nearer, yield: countWords(body) / words });
+    },
+  });
+}

@@ -1,0 +1,60 @@
+// The shapes of the model's replies. Each also goes to the server as a JSON Schema, where every
+// field must be required and lengths are best left out.
+import { LIMITS, type OutlineContent } from '@tertius/core/schemas';
+import { cleanText, countCharacters, countWords, shorten } from '@tertius/core/text';
+import { z } from 'zod';
+
+const hasWords = (text: string) => countWords(text) > 0;
+
+/** One plain line, with no Markdown marks and any reference token as a bare reference. */
+export const line = (limit = 400) =>
+  z.string().overwrite((text) => shorten(cleanText(text).replace(/[*{}]|^\s*#+/g, ''), limit));
+
+export const filledLine = () => line().refine(hasWords, 'Must not be empty.');
+
+export const titleLine = line(LIMITS.title).overwrite((text) =>
+  text.replace(/^["“]([^"“”]*)["”]$/, '$1'),
+);
+
+export const filledTitle = titleLine.refine(hasWords, 'Must not be empty.');
+
+export const headingLine = line(LIMITS.heading).overwrite((text) =>
+  text.replace(/^(?:(?:point|section) \d+[.:]|\d+[.)]) +(?=\S)/i, ''),
+);
+
+export const prose = z
+  .string()
+  .refine(hasWords, 'Must not be empty.')
+  .refine((text) => countCharacters(text) <= LIMITS.body / 2, 'Is far too long.');
+
+export const outlineEntries = z
+  .array(z.object({ point: filledLine(), note: filledLine() }))
+  .min(1)
+  .overwrite((entries) => entries.slice(0, LIMITS.keyPoints))
+  .meta({ maxItems: LIMITS.keyPoints });
+
+export const sectionReply = z.object({ body: prose, outline: outlineEntries });
+
+export const OUTLINE_WORDS = 150;
+export const ANSWER_WORDS = 300;
+
+export function toOutline(
+  heading: string,
+  entries: z.infer<typeof outlineEntries>,
+): OutlineContent {
+  return {
+    heading,
+    keyPoints: entries.map(({ point }) => point),
+    speakerNotes: entries.map(({ note }) => note).join('\n'),
+  };
+}
+
+/** The title's item carries the big idea, which is also how later turns know it. */
+export function titleOutline(
+  title: string,
+  bigIdea: string,
+  passages: string | null,
+): OutlineContent {
+  const note = passages ? `Announce the text: ${passages}.` : 'Give the title, then pause.';
+  return toOutline(title, [{ point: bigIdea || title, note }]);
+}
