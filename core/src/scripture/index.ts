@@ -14,3 +14,6 @@ export { findReferences } from './references/findReferences';
 export { parseReference, type ParsedReference } from './references/parseReference';
 export { findMatches, searchBible } from './search';
 export type { BibleVerse, FoundReference, ScriptureCheck, TextRange } from './types';
+export type { ComparedPart } from './mending/compare';
+export { reviewQuotation, type Review } from './mending/reviewQuotation';
+export { createRunSplitter, type Run } from './quotations/runs';

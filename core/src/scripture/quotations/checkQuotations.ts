@@ -2,7 +2,7 @@ import type { PassageRef } from '../../schemas';
 import { loadPassage } from '../bible';
 import { plainText } from '../plainText';
 import type { Resolved } from '../references/resolve';
-import type { ScriptureCheck, TextRange } from '../types';
+import type { FoundReference, ScriptureCheck, TextRange } from '../types';
 import { attribute, type Bond, type Link } from './attribute';
 import { findCitations, type Citation } from './citations';
 import { findQuotations } from './findQuotations';
@@ -60,14 +60,16 @@ function markerOffset(text: string, quotation: TextRange, citation: TextRange): 
 
 /**
  * Checks every quotation and reference in a piece of writing against the KJV, and gives them in order.
- * `passages` are what the writing is about, for citations such as "v. 29" that name no book.
+ * A citation that names no book, such as "v. 29", is read against the references before it, then
+ * those `earlier` in a longer work, then the `passages` that the work is about.
  */
 export async function checkQuotations(
   source: string,
   passages: readonly PassageRef[] = [],
+  earlier: readonly FoundReference[] = [],
 ): Promise<ScriptureCheck[]> {
   const text = plainText(source);
-  const { found, citations } = findCitations(text, passages);
+  const { found, citations } = findCitations(text, { passages, earlier });
   if (citations.length === 0) return [];
 
   const checks: ScriptureCheck[] = [];

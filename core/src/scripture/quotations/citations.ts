@@ -14,11 +14,17 @@ export interface Citation extends TextRange {
   readings: Resolved[];
 }
 
+/** What a citation without a book can lean on, besides the references in its own text. */
+interface Context {
+  passages: readonly PassageRef[];
+  earlier: readonly FoundReference[];
+}
+
 const BOOKLESS =
   /\b(?:vv?|vss?|ver|verses?|ch(?:ap(?:ter)?)?)\.? {0,2}\d|\((?=\d{1,3}:\d[\d\s,:;ab-]{0,20}\))/gi;
 const LISTED = /^\.? ?(?:[;,&]|[;,]? ?and|; (?:cf\.|see(?: also)?)) ?$/;
 const OF_A_SONG = /^ of (?:the|that|this|our) (?:\w+ )?(?:hymn|song|carol|poem|anthem)/;
-const REFERENCES_RECALLED = 6;
+export const REFERENCES_RECALLED = 6;
 const LONGEST_LIST = 12;
 
 function groupLists(text: string, found: readonly FoundReference[]): Citation[] {
@@ -41,26 +47,23 @@ function groupLists(text: string, found: readonly FoundReference[]): Citation[] 
   });
 }
 
-/** The chapters that "v. 29" may point into after `found`, latest first, then the standing passages. */
-export function chaptersInView(
+/** The chapters that "v. 29" may point into: those cited lately, latest first, then the main passages. */
+function chaptersInView(
+  { passages, earlier }: Context,
   found: readonly FoundReference[],
-  passages: readonly PassageRef[],
 ): PassageRef[] {
-  const recent = found
+  const recent = [...earlier, ...found]
     .slice(-REFERENCES_RECALLED)
     .flatMap(({ references }) => references.slice(-2))
     .reverse();
-  const chapters = [...recent, ...passages.slice(0, 2 * REFERENCES_RECALLED)];
-  return chapters.filter(
-    (ref, i) =>
-      chapters.findIndex(({ book, chapter }) => book === ref.book && chapter === ref.chapter) === i,
-  );
+  const chapters = [...recent, ...passages.slice(0, REFERENCES_RECALLED)];
+  return [...new Map(chapters.map((ref) => [`${ref.book} ${ref.chapter}`, ref])).values()];
 }
 
 function findBookless(
   text: string,
   found: readonly FoundReference[],
-  passages: readonly PassageRef[],
+  context: Context,
 ): Citation[] {
   const citations: Citation[] = [];
   for (const { 0: opening, index } of text.matchAll(BOOKLESS)) {
@@ -79,7 +82,7 @@ function findBookless(
     const owner = /^ (?:of|in) $/.test(tail.slice(length)) ? following : undefined;
     const chapters =
       owner?.references ??
-      chaptersInView(found.slice(Math.max(0, next - REFERENCES_RECALLED), next), passages);
+      chaptersInView(context, found.slice(Math.max(0, next - REFERENCES_RECALLED), next));
     const readings = chapters.flatMap(({ book: name, chapter }) => {
       const book = findBook(name);
       return book ? [resolveEntries(book, entries, chapter)] : [];
@@ -90,9 +93,9 @@ function findBookless(
 }
 
 /** The references in `plainText`, and the citations that they and bare verse numbers make. */
-export function findCitations(text: string, passages: readonly PassageRef[]) {
+export function findCitations(text: string, context: Context) {
   const found = scanReferences(text);
-  const citations = [...findBookless(text, found, passages), ...groupLists(text, found)]
+  const citations = [...findBookless(text, found, context), ...groupLists(text, found)]
     .sort((a, b) => a.start - b.start)
     .filter(({ start }, i, all) => start >= (all[i - 1]?.end ?? 0));
   return { found, citations };

@@ -28,7 +28,7 @@ const MODERN = new Map(
 );
 
 /** Rough on purpose: "believeth", "believes" and "believe" only need to come out alike. */
-const stemOf = (key: string) =>
+export const stemOf = (key: string) =>
   (MODERN.get(key) ?? key).replace(/(...)(?:eth|est|ed|es|e|s)$/, '$1');
 
 const SMALL_WORDS = new Set(

@@ -1,3 +1,5 @@
+import type { TextRange } from '../types';
+
 /** Spellings that printings of the KJV differ on, each as [a pattern, the form that stands for both]. */
 const SPELLINGS: [RegExp, string][] = [
   [/^en(quir|treat|clos|graft|sampl)/, 'in$1'],
@@ -58,10 +60,10 @@ const REMEMBERED_WORDS = 50_000;
 const keys = new Map<string, string>();
 
 /** Letters of any alphabet count, so that a foreign word cannot pass unseen. */
-export const WORD = /[a-zA-Z\u00c0-\u1fff\u3040-\ud7ff\ufb00-\ufb06]+(?:['’\u00ad][a-zA-Z]+)*|\d+/g;
+const WORD = /[a-zA-Z\u00c0-\u1fff\u3040-\ud7ff\ufb00-\ufb06]+(?:['’\u00ad][a-zA-Z]+)*|\d+/g;
 
 /** A word without its case, accents, apostrophes and edition's spelling. */
-export function wordKey(word: string): string {
+function wordKey(word: string): string {
   const known = keys.get(word);
   if (known !== undefined) return known;
   let key = word
@@ -79,3 +81,14 @@ export function wordKey(word: string): string {
 }
 
 export const wordKeys = (text: string): string[] => (text.match(WORD) ?? []).map(wordKey);
+
+export interface Word extends TextRange {
+  key: string;
+}
+
+export const findWords = (text: string): Word[] =>
+  Array.from(text.matchAll(WORD), ({ 0: word, index }) => ({
+    key: wordKey(word),
+    start: index,
+    end: index + word.length,
+  }));

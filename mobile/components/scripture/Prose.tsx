@@ -1,0 +1,57 @@
+import { createRunSplitter, type Run } from '@tertius/core/scripture';
+import { memo, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { ProseRun, type RunSettings } from './ProseRun';
+import { useFindingSheet } from './useFindingSheet';
+
+interface ProseProps {
+  text: string;
+  /** `reading` sets all of it in Lora, not only the block quotes. */
+  variant?: 'body' | 'reading';
+  fontSize?: number;
+  /** What the text is about, such as "Romans 8:28-39", so that "(v. 29)" can be checked. */
+  passages?: string | null;
+  /** Takes the whole text with one quotation corrected. Without it, markers only explain. */
+  onMend?: (text: string) => void;
+  streaming?: boolean;
+}
+
+const gapAt = (fontSize: number) => ({ gap: fontSize * 0.75 });
+
+/** A view of their own spares the finished paragraphs from being rendered or laid out for each new word. */
+const FinishedRuns = memo(function FinishedRuns({
+  runs,
+  ...settings
+}: RunSettings & { runs: readonly Run[] }) {
+  return (
+    <View collapsable={false} style={gapAt(settings.fontSize)}>
+      {runs.map((run, i) => (
+        <ProseRun key={i} run={run} {...settings} />
+      ))}
+    </View>
+  );
+});
+
+/** A body of light Markdown, with references that open their text and a marker on whatever is not KJV. */
+export function Prose({
+  text,
+  variant = 'body',
+  fontSize = variant === 'body' ? 16 : 18,
+  passages,
+  onMend,
+  streaming = false,
+}: ProseProps) {
+  const [split] = useState(createRunSplitter);
+  const { finished, last } = useMemo(() => split(text), [split, text]);
+  const { show, sheet } = useFindingSheet(text, onMend);
+  const settings = { serif: variant === 'reading', fontSize, passages, onShow: show };
+  return (
+    <View>
+      <View style={gapAt(fontSize)}>
+        {finished.length > 0 && <FinishedRuns runs={finished} {...settings} />}
+        <ProseRun run={last} unfinished={streaming} {...settings} />
+      </View>
+      {sheet}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { usePassage } from './usePassage';
+export { useQuotations, useReview, type Finding } from './useQuotations';
