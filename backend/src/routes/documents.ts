@@ -1,7 +1,7 @@
 import { MIME_TYPES } from '@tertius/core/export';
 import { IMPORT_LIMITS } from '@tertius/core/import';
 import { exportRequestSchema, manuscriptSchema } from '@tertius/core/schemas';
-import { create as attachment } from 'content-disposition';
+import attachment from 'content-disposition';
 import type { Deps } from '../services/deps';
 import { exportSermon } from '../services/documents/exportSermon';
 import { importWord } from '../services/documents/importWord';
