@@ -28,6 +28,8 @@ export interface SyncStatus {
   notices: Notice[];
   /** Whether the device's storage refused the last save or sync. */
   storageFailed: boolean;
+  /** Whether the last sync failed, for any reason. */
+  failed: boolean;
 }
 
 /** One account's library as screens use it: write a change, sync, and keep the queries true. */
@@ -37,6 +39,7 @@ export class Library {
   private running: Promise<void> = Promise.resolve();
   private next: Promise<void> | null = null;
   private storageFailed = false;
+  private failed = false;
   private closed = false;
 
   constructor(private readonly parts: LibraryParts) {}
@@ -98,13 +101,14 @@ export class Library {
   }
 
   status(): SyncStatus {
-    const { device, storageFailed } = this;
+    const { device, storageFailed, failed } = this;
     const notices = device.notices.entries().map(([, notice]) => notice);
     return {
       waiting: device.outbox.all().length,
       syncedAt: device.syncedAt(),
       notices,
       storageFailed,
+      failed,
     };
   }
 
@@ -168,8 +172,9 @@ export class Library {
           refresh(this.parts.queries, [...keysOfPage(page), ...settled.flatMap(keysOf)]),
         );
       });
-      this.storageFailed = false;
+      this.storageFailed = this.failed = false;
     } catch (error) {
+      this.failed = true;
       if (error !== sendFailure) this.storageFailed = true;
       throw error;
     } finally {
