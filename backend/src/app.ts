@@ -1,12 +1,14 @@
 import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { releaseConnectionsOnClose } from './middleware/closing';
 import { answerErrors } from './middleware/errors';
 import { parseJsonBodies } from './middleware/jsonBody';
 import { loggerOptions, logRequests, type LogStream } from './middleware/logging';
 import { limitRate, protectBrowsers } from './middleware/protection';
 import { requireToken } from './middleware/token';
 import { accountRoutes } from './routes/account';
+import { assistantRoutes } from './routes/assistant';
 import { authRoutes } from './routes/auth';
 import { browserAppRoutes } from './routes/browserApp';
 import { documentRoutes } from './routes/documents';
@@ -29,6 +31,7 @@ const ROUTES: ((app: App, deps: Deps) => void | Promise<void>)[] = [
   sermonRoutes,
   sectionRoutes,
   syncRoutes,
+  assistantRoutes,
 ];
 
 export interface AppOptions {
@@ -53,6 +56,7 @@ export async function buildApp(deps: Deps, options: AppOptions = {}): Promise<Ap
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
   parseJsonBodies(app);
+  releaseConnectionsOnClose(app, config);
   await protectBrowsers(app, config);
   // The plugin leaves event streams alone, so that each event leaves at once.
   await app.register(compress, { globalDecompression: false });

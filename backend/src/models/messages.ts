@@ -50,6 +50,7 @@ export async function findRecentMessages(
       requestId: messages.requestId,
       role: messages.role,
       status: messages.status,
+      undo: messages.undo,
       content: sql<string>`coalesce(${messages.summary}, ${messages.content})`,
       createdAt: messages.createdAt,
     })

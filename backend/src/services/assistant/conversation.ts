@@ -1,3 +1,5 @@
+import { isRetry, turnsOf, type TurnOf } from '@tertius/core/conversation';
+import type { ChatMessage } from '@tertius/core/schemas';
 import { nanoid } from 'nanoid';
 import {
   findRecentMessages,
@@ -14,34 +16,20 @@ import type { Conversation } from './task';
 /** The draft itself carries whatever older turns decided. */
 const HISTORY_MESSAGES = 24;
 
-type RecentMessage = Awaited<ReturnType<typeof findRecentMessages>>[number];
-
 export interface OpenTurn {
   messageId: string | null;
   history: Turn[];
   checkpoint: unknown;
 }
 
-/** Only finished turns: a stopped or failed instruction was never carried out. */
-function historyOf(recent: RecentMessage[]): Turn[] {
-  const finished = new Set(
-    recent
-      .filter(({ role, status }) => role === 'assistant' && status === 'done')
-      .map(({ requestId }) => requestId),
-  );
-  return recent
-    .filter(({ requestId }) => finished.has(requestId))
-    .map(({ role, content }) => ({ role, content }));
-}
-
-/** The failed reply at the end of the thread, if these are the words that it failed on. */
-function replyToRetry(recent: RecentMessage[], message: string | null) {
-  const last = recent.at(-1);
-  if (last?.status !== 'failed') return undefined;
-  const asked = recent.find(
-    ({ role, requestId }) => role === 'user' && requestId === last.requestId,
-  );
-  return (asked?.content ?? null) === message ? last : undefined;
+/** Only turns that stand. A stopped, failed or undone instruction must not steer later ones. */
+function historyOf(turns: TurnOf<Pick<ChatMessage, 'status' | 'undo' | 'content'>>[]): Turn[] {
+  return turns
+    .filter(({ status, undo }) => status === 'done' && undo !== 'undone')
+    .flatMap(({ words, content }) => {
+      const reply: Turn = { role: 'assistant', content };
+      return words === null ? [reply] : [{ role: 'user', content: words }, reply];
+    });
 }
 
 /** Adds the preacher's message and an empty reply. A Retry reuses both, and the work saved. */
@@ -52,16 +40,16 @@ export async function openTurn(
 ): Promise<OpenTurn> {
   const { tx, userId, now } = write;
   const threadId = await openThread(write, about);
-  const recent = await findRecentMessages(tx, userId, threadId, HISTORY_MESSAGES);
-  const history = historyOf(recent);
+  const turns = turnsOf(await findRecentMessages(tx, userId, threadId, HISTORY_MESSAGES));
+  const history = historyOf(turns);
+  const last = turns.at(-1);
 
-  const failed = replyToRetry(recent, message);
-  if (failed) {
-    const failedRun = { userId, requestId: failed.requestId };
+  if (last && isRetry(last, message)) {
+    const failedRun = { userId, requestId: last.requestId };
     const checkpoint = (await findRun(tx, failedRun))?.checkpoint;
     await updateRun(tx, failedRun, { checkpoint: null });
-    await handOverMessages(write, threadId, { from: failed.requestId, to: requestId });
-    const messageId = failed.id;
+    await handOverMessages(write, threadId, { from: last.requestId, to: requestId });
+    const messageId = last.id;
     await updateReply(
       write,
       { userId, requestId, messageId },
@@ -71,7 +59,6 @@ export async function openTurn(
   }
 
   // Devices order a thread by time, and two servers' clocks need not agree.
-  const last = recent.at(-1);
   const askedAt = Math.max(now.getTime(), last ? Date.parse(last.createdAt) + 1 : 0);
   const row = (at: number) => ({
     id: nanoid(),

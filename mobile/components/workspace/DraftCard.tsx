@@ -1,0 +1,33 @@
+import type { SermonDoc } from '@tertius/core/schemas';
+import { estimateMinutes, liveSections, sermonWords } from '@tertius/core/sermon';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, Tappable, Text } from '@/components/ui';
+
+/** The draft as it now stands, at the foot of the thread. */
+export function DraftCard({ doc, onPress }: { doc: SermonDoc; onPress: () => void }) {
+  const { t } = useTranslation('chat');
+  const words = sermonWords(liveSections(doc));
+  return (
+    <Tappable
+      onPress={onPress}
+      accessibilityHint={t('draft.hint')}
+      className="flex-row items-center gap-3 rounded-2xl bg-navy p-3"
+    >
+      <View className="h-10 w-10 items-center justify-center rounded-xl bg-gold">
+        <Icon as={ScrollText} color="onGold" />
+      </View>
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={2} className="text-white">
+          {doc.sermon.title}
+        </Text>
+        <Text className="text-[13px] leading-5 text-white/80">
+          {t('draft.length', { minutes: estimateMinutes(words), count: words })}
+        </Text>
+      </View>
+      <Icon as={ChevronRight} color="white" />
+    </Tappable>
+  );
+}

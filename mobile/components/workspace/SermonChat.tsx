@@ -1,0 +1,80 @@
+import type { SermonDoc } from '@tertius/core/schemas';
+import Feather from 'lucide-react-native/icons/feather';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import SearchCheck from 'lucide-react-native/icons/search-check';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AssistantMark } from '@/components/chat/AssistantMark';
+import { Chat } from '@/components/chat/Chat';
+import type { Starter } from '@/components/chat/Starters';
+import { Button, EmptyState, ScreenHeader } from '@/components/ui';
+import { useConversation } from '@/hooks/assistant';
+import { takeFirstDraft } from '@/stores/firstDraft';
+import { BriefCard } from './BriefCard';
+import { DraftCard } from './DraftCard';
+
+const STARTERS: Starter[] = [
+  { name: 'hopeful', icon: Sunrise },
+  { name: 'illustration', icon: Lightbulb },
+  { name: 'application', icon: Footprints },
+  { name: 'faithful', icon: SearchCheck },
+];
+
+interface SermonChatProps {
+  doc: SermonDoc;
+  /** Left out when the draft is already in view. */
+  onViewDraft?: () => void;
+}
+
+export function SermonChat({ doc, onViewDraft }: SermonChatProps) {
+  const { t } = useTranslation(['chat', 'common']);
+  const { sermon } = doc;
+  const conversation = useConversation({ sermonId: sermon.id });
+  const drafted = sermon.status !== 'drafting';
+
+  const writeDraft = () => conversation.ask(null);
+  const start = useEffectEvent(writeDraft);
+  useEffect(() => {
+    if (takeFirstDraft(sermon.id)) start();
+  }, [sermon.id]);
+
+  return (
+    <>
+      <ScreenHeader
+        title={onViewDraft ? sermon.title : t('assistant')}
+        subtitle={t('brief.summary', {
+          occasion: t(`common:occasion.${sermon.occasion}`),
+          minutes: sermon.targetLengthMin,
+        })}
+        leading={!onViewDraft && <AssistantMark large />}
+        actions={
+          onViewDraft && (
+            <Button label={t('viewDraft')} variant="tinted" size="sm" onPress={onViewDraft} />
+          )
+        }
+      />
+      <Chat
+        folds
+        conversation={conversation}
+        passages={sermon.passages}
+        header={<BriefCard sermon={sermon} />}
+        starters={drafted ? STARTERS : []}
+        inputLabel={t('message')}
+        placeholder={t(drafted || conversation.busy ? 'placeholder.revise' : 'placeholder.first')}
+      >
+        {drafted && onViewDraft && <DraftCard doc={doc} onPress={onViewDraft} />}
+        {!drafted && conversation.turns.every(({ status }) => status === 'done') && (
+          <EmptyState icon={Feather} title={t('noDraft.title')} message={t('noDraft.message')}>
+            <Button
+              label={t('noDraft.action')}
+              disabled={conversation.blocked !== null}
+              onPress={writeDraft}
+            />
+          </EmptyState>
+        )}
+      </Chat>
+    </>
+  );
+}

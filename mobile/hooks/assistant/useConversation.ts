@@ -1,0 +1,76 @@
+import { isRetry, turnsOf, type TurnOf } from '@tertius/core/conversation';
+import type { ChatMessage, ThreadSubject } from '@tertius/core/schemas';
+import { cleanText } from '@tertius/core/text';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useThread } from '@/hooks/library';
+import { haptics } from '@/lib/haptics';
+import { isUnderWay, type LocalRequest } from '@/stores/replies';
+import { useAssistantRequest } from './useAssistantRequest';
+import { useUnsentStore } from './useUnsentText';
+
+export type Turn = TurnOf<Pick<ChatMessage, 'requestId' | 'content' | 'status' | 'error' | 'undo'>>;
+export type Conversation = ReturnType<typeof useConversation>;
+
+/** This device's own request stands in for its turn until the server's finished one has synced. */
+function withLocal(stored: Turn[], local: LocalRequest | undefined): Turn[] {
+  if (!local || local.status === 'refused') return stored;
+  const turn = { ...local, status: local.status, undo: null };
+  const synced = stored.find(({ requestId }) => requestId === local.requestId);
+  if (!synced)
+    return [...(isRetry(stored.at(-1), turn.words) ? stored.slice(0, -1) : stored), turn];
+
+  // Straight after a Stop, the server may have saved less of the reply than was shown here.
+  const ahead =
+    isUnderWay(turn) || isUnderWay(synced) || (turn.status === 'stopped' && turn.content !== '');
+  return ahead ? stored.map((other) => (other === synced ? turn : other)) : stored;
+}
+
+/** A thread's turns, and what the preacher can do with them. */
+export function useConversation(subject: ThreadSubject) {
+  const [kind, target] =
+    'sermonId' in subject
+      ? (['sermon', subject.sermonId] as const)
+      : (['passage', subject.passageRef] as const);
+  const assistant = useAssistantRequest(kind, target);
+  const { key, request, busy, blocked } = assistant;
+  const unsent = useUnsentStore(key);
+  const { data: thread, isPending: loading } = useThread(subject);
+  const stored = useMemo(() => turnsOf(thread?.messages ?? []), [thread]);
+  const turns = useMemo(() => withLocal(stored, request), [stored, request]);
+
+  const running = stored.find(isUnderWay);
+  const follow = useEffectEvent(assistant.follow);
+  useEffect(() => {
+    if (running && !busy) follow(running);
+  }, [running, busy]);
+
+  /** Says whether the words went. */
+  async function ask(words: string | null): Promise<boolean> {
+    const outcome = await assistant.send(words ?? '');
+    if ('error' in outcome) haptics.error();
+    return outcome.status === 'stopped' ? outcome.sent : outcome.status !== 'refused';
+  }
+
+  async function sendTyped() {
+    const typed = unsent.read();
+    const words = cleanText(typed).trim();
+    if (blocked) return haptics.error();
+    if (!words || busy) return;
+    haptics.light();
+    unsent.write('');
+    if (!(await ask(words))) unsent.write([typed, unsent.read()].filter(Boolean).join('\n'));
+  }
+
+  return {
+    key,
+    turns,
+    loading,
+    busy,
+    blocked,
+    refusal: request?.status === 'refused' ? request.error : null,
+    ask: (words: string | null) => void ask(words),
+    sendTyped: () => void sendTyped(),
+    fill: (words: string) => unsent.write([unsent.read().trim(), words].filter(Boolean).join(' ')),
+    stop: assistant.stop,
+  };
+}
