@@ -24,7 +24,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'en', themeColor: NAVY, favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-secure-store',
     'expo-apple-authentication',

@@ -22,3 +22,8 @@ button:focus-visible {
   outline: 2px solid rgb(var(--primary));
   outline-offset: -2px;
 }
+
+input::placeholder,
+textarea::placeholder {
+  color: rgb(var(--muted));
+}

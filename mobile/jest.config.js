@@ -1,7 +1,11 @@
 const UNTRANSPILED = '@gluestack-ui|@gorhom|@shopify/flash-list|nativewind|lucide-react-native';
+const SCRIPTS = '\\.[jt]sx?$';
 
 function project(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = preset.transform[SCRIPTS];
+  // Books of the Bible load by import(), which Jest's CommonJS runtime cannot run as written.
+  const babel = [transformer, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -11,7 +15,7 @@ function project(platform) {
       '\\.css$': '<rootDir>/test/support/emptyModule.js',
       '^@/(.*)$': '<rootDir>/$1',
     },
-    transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { [SCRIPTS]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${UNTRANSPILED}|`),
     ),

@@ -18,6 +18,9 @@ const Dialog = createAlertDialog({
   Backdrop: Pressable,
 });
 
+// gluestack's portal updates a frame late, so a field in it drops keys. Its types omit this prop.
+const IN_PLACE = { _experimentalOverlay: true };
+
 interface ConfirmDialogProps {
   open: boolean;
   title: string;
@@ -58,8 +61,7 @@ export function ConfirmDialog({
       <KeyboardAvoider>
         <Dialog
           isOpen
-          // Renders in place. gluestack's portal updates a frame late, and a field in it drops keys.
-          _experimentalOverlay
+          {...IN_PLACE}
           onClose={onClose}
           className="flex-1 items-center justify-center p-5"
         >

@@ -17,11 +17,11 @@ export function EmptyState({ icon, title, message, danger = false, children }: E
   return (
     <View className="w-full max-w-sm grow items-center justify-center gap-2 self-center px-6 py-8">
       <View
-        className={`mb-3 h-[100px] w-[100px] items-center justify-center rounded-full ${danger ? 'bg-danger-tint' : 'bg-line/70'}`}
+        className={`mb-3 h-[100px] w-[100px] items-center justify-center rounded-full ${danger ? 'bg-danger-tint' : 'bg-muted/10'}`}
       >
         <Icon as={icon} size={48} strokeWidth={1.5} color={danger ? 'danger' : 'muted'} />
       </View>
-      <Text variant="title" role="heading" className="max-w-full text-center">
+      <Text variant="title" role="heading" className="w-full max-w-64 text-center">
         {title}
       </Text>
       {message ? <Text className="max-w-full text-center text-muted">{message}</Text> : null}

@@ -15,17 +15,19 @@ export interface MenuItem {
 interface MenuSheetProps {
   open: boolean;
   onClose: () => void;
+  onClosed?: () => void;
   title: string;
   items: MenuItem[];
 }
 
 /** The chosen item runs after the menu has closed, so it may open a dialog or another sheet. */
-export function MenuSheet({ items, ...sheet }: MenuSheetProps) {
+export function MenuSheet({ items, onClosed, ...sheet }: MenuSheetProps) {
   const chosen = useRef<MenuItem>(undefined);
 
   function runChosen() {
     chosen.current?.onPress();
     chosen.current = undefined;
+    onClosed?.();
   }
 
   return (

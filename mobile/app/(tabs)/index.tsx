@@ -1,0 +1,1 @@
+export { SermonListScreen as default } from '@/components/sermons/SermonListScreen';

@@ -1,0 +1,39 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Column, Text } from '@/components/ui';
+import { useOnline } from '@/hooks/useOnline';
+
+export function StartBar({ onStart, onWrite }: { onStart: () => void; onWrite: () => void }) {
+  const { t } = useTranslation('sermons');
+  const { bottom } = useSafeAreaInsets();
+  const online = useOnline();
+  return (
+    <View className="border-t border-line bg-card" style={{ paddingBottom: bottom }}>
+      <Column className="gap-2 px-4 py-3">
+        {!online && (
+          <Text variant="meta" maxFontSizeMultiplier={1.3}>
+            {t('form.offline')}
+          </Text>
+        )}
+        <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+          <Button
+            size="lg"
+            variant="outline"
+            className="grow px-4"
+            label={t('form.byHand')}
+            onPress={onWrite}
+          />
+          <Button
+            size="lg"
+            icon={Sparkles}
+            className="grow-[3]"
+            label={t('form.start')}
+            onPress={onStart}
+          />
+        </View>
+      </Column>
+    </View>
+  );
+}
