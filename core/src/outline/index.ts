@@ -1,1 +1,2 @@
-export { outlineOf, type OutlineEntry } from './outlineOf';
+export { outlineOf, pairNotes, type OutlineEntry } from './outlineOf';
+export { minutesBehind } from './pace';

@@ -20,9 +20,11 @@ export interface OutlineEntry {
   content: OutlineContent;
 }
 
-function pairNotes({ keyPoints, speakerNotes }: OutlineContent) {
-  const lines = speakerNotes.split('\n').map((line) => line.trim());
-  const notes = [lines, lines.filter(Boolean)].find(({ length }) => length === keyPoints.length);
+/** Gives each key point its line of the notes, if there are as many lines as points. */
+export function pairNotes({ keyPoints, speakerNotes }: OutlineContent) {
+  const lines = speakerNotes.split('\n');
+  const written = lines.filter((line) => line.trim() !== '');
+  const notes = [lines, written].find(({ length }) => length === keyPoints.length);
   return {
     points: keyPoints.map((text, index) => ({ text, note: notes?.[index] ?? '' })),
     looseNotes: notes ? '' : speakerNotes.trim(),
@@ -50,7 +52,7 @@ export function outlineOf(doc: SermonDoc): OutlineEntry[] {
       section,
       heading: headingOf(section, content, doc.sermon),
       ...pairNotes(content),
-      keptNotes: item?.keptNotes.trim() ?? '',
+      keptNotes: item?.keptNotes ?? '',
       stale: item !== undefined && item.base !== fingerprint(section.body),
       derived: item === undefined,
       content,

@@ -1,0 +1,1 @@
+export { compareTexts, type Stretch } from './compareTexts';

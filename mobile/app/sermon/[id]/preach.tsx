@@ -1,0 +1,1 @@
+export { PreachScreen as default } from '@/components/preach/PreachScreen';

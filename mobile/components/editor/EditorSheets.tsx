@@ -1,0 +1,110 @@
+import type { Section, SectionKind, SermonDoc } from '@tertius/core/schemas';
+import { sermonWords } from '@tertius/core/sermon';
+import { useTranslation } from 'react-i18next';
+import { ExportSheet } from '@/components/documents/ExportSheet';
+import { HistorySheet } from '@/components/history/HistorySheet';
+import { useEdit } from '@/hooks/editor/useEdit';
+import { useSectionLabels } from '@/hooks/editor/useSectionLabels';
+import { newId } from '@/lib/ids';
+import { idsOf } from '@/lib/sectionChanges';
+import { KindSheet } from './KindSheet';
+import { LengthSheet } from './LengthSheet';
+import { OrderSheet } from './OrderSheet';
+import { ReviseSheet } from './ReviseSheet';
+import { SectionMenu } from './SectionMenu';
+
+type SheetName =
+  'addBelow' | 'addLast' | 'export' | 'history' | 'kind' | 'length' | 'menu' | 'order' | 'revise';
+
+/** What the sheets are about. It outlasts them, so a closed proposal is still there to reopen. */
+interface Subject {
+  sectionId?: string;
+  caret?: number;
+  revisingId?: string;
+}
+
+export type SheetState = Subject & { name: SheetName | null };
+export type OpenSheet = (name: SheetName, subject?: Subject) => void;
+
+interface EditorSheetsProps {
+  doc: SermonDoc;
+  sections: Section[];
+  sheet: SheetState;
+  onOpen: OpenSheet;
+  onClose: () => void;
+  onAdded: (sectionId: string) => void;
+}
+
+/** The editor's sheets, one open at a time. */
+export function EditorSheets({
+  doc,
+  sections,
+  sheet,
+  onOpen,
+  onClose,
+  onAdded,
+}: EditorSheetsProps) {
+  const { sermon } = doc;
+  const { t } = useTranslation('editor');
+  const edit = useEdit();
+  const labelOf = useSectionLabels(sections);
+  const section = doc.sections.find(({ id }) => id === sheet.sectionId);
+  const revising = doc.sections.find(({ id }) => id === sheet.revisingId);
+  const named = (name: SheetName) => ({ open: sheet.name === name, onClose });
+
+  const addAfter = (before: Section | undefined) => (kind: SectionKind) => {
+    const sectionId = newId();
+    const afterId = before && kind !== 'title' ? before.id : null;
+    if (edit({ type: 'section.add', sermonId: sermon.id, sectionId, kind, afterId }))
+      onAdded(sectionId);
+  };
+
+  return (
+    <>
+      <ExportSheet {...named('export')} sermonId={sermon.id} />
+      <LengthSheet {...named('length')} sermon={sermon} words={sermonWords(sections)} />
+      <OrderSheet {...named('order')} sermonId={sermon.id} sections={sections} />
+      <KindSheet
+        {...named('addLast')}
+        title={t('section.add')}
+        sections={sections}
+        onPick={addAfter(sections.at(-1))}
+      />
+      {section && (
+        <>
+          <SectionMenu
+            {...named('menu')}
+            section={section}
+            label={labelOf(section)}
+            caret={sheet.caret ?? 0}
+            sectionCount={sections.length}
+            onOpen={onOpen}
+          />
+          <KindSheet
+            {...named('addBelow')}
+            title={t('section.add')}
+            sections={sections}
+            onPick={addAfter(section)}
+          />
+          <KindSheet
+            {...named('kind')}
+            title={t('section.changeKind')}
+            sections={sections}
+            current={section.kind}
+            onPick={(kind) => edit({ type: 'section.update', ...idsOf(section), kind })}
+          />
+          <HistorySheet {...named('history')} section={section} label={labelOf(section)} />
+        </>
+      )}
+      {revising && (
+        <ReviseSheet
+          key={revising.id}
+          {...named('revise')}
+          section={revising}
+          label={labelOf(revising)}
+          passages={sermon.passages}
+        />
+      )}
+    </>
+  );
+}

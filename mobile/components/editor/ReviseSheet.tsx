@@ -1,0 +1,118 @@
+import { assistantRequestSchemas, type Section } from '@tertius/core/schemas';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Square from 'lucide-react-native/icons/square';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AssistantNotice } from '@/components/chat/AssistantNotice';
+import { LiveReply } from '@/components/chat/LiveReply';
+import { Prose } from '@/components/scripture/Prose';
+import { QuotationMarkers } from '@/components/scripture/QuotationMarkers';
+import { Button, Sheet, Text } from '@/components/ui';
+import { useRevision } from '@/hooks/editor/useRevision';
+import { haptics } from '@/lib/haptics';
+import { toast } from '@/lib/toast';
+import { Comparison, SideBySide } from './Comparison';
+import { InstructionForm } from './InstructionForm';
+import { Verdict } from './Verdict';
+
+interface ReviseSheetProps {
+  section: Section;
+  label: string;
+  passages: string | null;
+  open: boolean;
+  onClose: () => void;
+}
+
+export function ReviseSheet({ section, label, passages, open, onClose }: ReviseSheetProps) {
+  const { t } = useTranslation('editor');
+  const { request, proposal, propose, accept, forget } = useRevision(section);
+  const [instruction, setInstruction] = useState('');
+  const [decided, setDecided] = useState(false);
+  const sheet = { open, onClose, wide: true, title: t('revise.title'), subtitle: label };
+
+  function decide(accepted: boolean) {
+    if (decided || !proposal || (accepted && !accept(proposal))) return;
+    if (accepted) toast.success(t('revise.accepted'));
+    else haptics.light();
+    setDecided(true);
+    onClose();
+  }
+
+  // A proposal cost one of the day's requests, so only Accept or Discard puts it away.
+  function clearIfDecided() {
+    if (!decided) return;
+    forget();
+    setInstruction('');
+    setDecided(false);
+  }
+
+  if (proposal) {
+    const outdated = !decided && proposal.baseBody !== section.body;
+    return (
+      <Sheet
+        {...sheet}
+        height={0.9}
+        onClosed={clearIfDecided}
+        footer={<Verdict outdated={outdated} onDecide={decide} />}
+      >
+        <QuotationMarkers text={proposal.body} passages={passages} />
+        <Comparison
+          current={section.body}
+          other={proposal.body}
+          otherTitle={t('revise.proposed')}
+        />
+      </Sheet>
+    );
+  }
+
+  if (request.busy) {
+    const stop = (
+      <Button label={t('revise.stop')} icon={Square} variant="outline" onPress={request.stop} />
+    );
+    return (
+      <Sheet {...sheet} height={0.9} footer={stop}>
+        <View>
+          <SideBySide
+            left={
+              <Text variant="caption" className="text-ink">
+                {t('revise.current')}
+              </Text>
+            }
+            right={
+              <Text variant="caption" className="text-ink">
+                {t('revise.proposed')}
+              </Text>
+            }
+          />
+          <SideBySide
+            left={<Prose text={section.body} passages={passages} />}
+            right={<LiveReply requestKey={request.key} />}
+          />
+        </View>
+      </Sheet>
+    );
+  }
+
+  const { error } = assistantRequestSchemas.revise.shape.instruction.safeParse(instruction);
+  return (
+    <Sheet
+      {...sheet}
+      footer={
+        <Button
+          label={t('revise.send')}
+          icon={Sparkles}
+          disabled={Boolean(error ?? request.blocked)}
+          onPress={() => void propose(instruction)}
+        />
+      }
+    >
+      <AssistantNotice blocked={request.blocked} error={request.error} />
+      <InstructionForm
+        value={instruction}
+        error={instruction.trim() ? error?.issues[0]?.message : undefined}
+        onChange={setInstruction}
+      />
+    </Sheet>
+  );
+}

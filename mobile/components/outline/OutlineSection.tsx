@@ -1,0 +1,63 @@
+import type { OutlineEntry } from '@tertius/core/outline';
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, IconButton, Text } from '@/components/ui';
+import { KeptNotes, RemoveKeptNotes } from './KeptNotes';
+import { NotesEditor } from './NotesEditor';
+import { Points } from './Points';
+
+const FONT_SIZE = 22;
+
+interface OutlineSectionProps {
+  entry: OutlineEntry;
+  label: string;
+  passages: string | null;
+}
+
+export function OutlineSection({ entry, label, passages }: OutlineSectionProps) {
+  const { t } = useTranslation('outline');
+  const [editing, setEditing] = useState(false);
+  const reading = { entry, passages, fontSize: FONT_SIZE };
+  const { kind, position, wordCount } = entry.section;
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      className={`gap-4 border-line pb-7 pt-3 ${position > 0 ? 'border-t' : ''}`}
+    >
+      <View className="items-start">
+        <View className="flex-row items-center gap-2 self-stretch">
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+            <Text variant="caption">{label}</Text>
+            {entry.derived && kind !== 'title' && wordCount > 0 && (
+              <Badge label={t('derived')} className="py-1" />
+            )}
+          </View>
+          <IconButton
+            icon={editing ? Check : Pencil}
+            iconSize={18}
+            variant={editing ? 'tinted' : 'plain'}
+            label={t(editing ? 'doneEditing' : 'editNotes', { label })}
+            className="-mr-2"
+            onPress={() => setEditing(!editing)}
+          />
+        </View>
+        <Text
+          role="heading"
+          aria-level={2}
+          className="max-w-full font-serif-bold text-[28px] leading-9 text-ink"
+        >
+          {entry.heading}
+        </Text>
+        {entry.stale && <Badge tone="warning" label={t('stale')} className="mt-2" />}
+      </View>
+      <NotesEditor {...reading} label={label} editing={editing}>
+        <Points {...reading} />
+      </NotesEditor>
+      <KeptNotes {...reading} action={<RemoveKeptNotes entry={entry} />} />
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import { outlineOf } from '@tertius/core/outline';
+import type { SermonDoc } from '@tertius/core/schemas';
+import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useLayoutEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SermonUnavailable } from '@/components/editor/SermonUnavailable';
+import { Screen, ThemeScope } from '@/components/ui';
+import { useSectionLabels } from '@/hooks/editor/useSectionLabels';
+import { useSermon } from '@/hooks/library';
+import { usePulpitHold } from '@/hooks/preach/usePulpitHold';
+import { useAppScheme } from '@/hooks/useTheme';
+import { goBack } from '@/lib/goBack';
+import { delivery, useDelivery, usePreachingLook } from '@/stores/preaching';
+import { PageTurner } from './PageTurner';
+import { PreachingOptions } from './PreachingOptions';
+import { PreachingPage } from './PreachingPage';
+import { TimerBar } from './TimerBar';
+
+/** A thumb that strays to the edge must not close the sermon. */
+const FULL_SCREEN = { gestureEnabled: false, autoHideHomeIndicator: true };
+
+export function PreachScreen() {
+  const { t } = useTranslation('outline');
+  const query = useSermon(useLocalSearchParams<{ id: string }>().id);
+  // The sermon is read once, so nothing that arrives later moves the words under the preacher.
+  const [snapshot, setSnapshot] = useState<SermonDoc>();
+  if (!snapshot && !query.isFetching && query.data?.sermon.deletedAt === null)
+    setSnapshot(query.data);
+  return snapshot ? (
+    <Pulpit doc={snapshot} />
+  ) : (
+    <SermonUnavailable title={t('preach.title')} query={query} />
+  );
+}
+
+function Pulpit({ doc }: { doc: SermonDoc }) {
+  const { sermon } = doc;
+  const { t } = useTranslation('outline');
+  const entries = useMemo(() => outlineOf(doc), [doc]);
+  const sections = entries.map(({ section }) => section);
+  const labelOf = useSectionLabels(sections);
+  const index = useDelivery(({ sectionId }) =>
+    Math.max(
+      0,
+      sections.findIndex(({ id }) => id === sectionId),
+    ),
+  );
+  const appTheme = useAppScheme() === 'dark' ? 'dark' : 'white';
+  const theme = usePreachingLook((look) => look.theme ?? appTheme);
+
+  usePulpitHold();
+  useLayoutEffect(() => delivery.open(sermon.id), [sermon.id]);
+
+  const outline = `/sermon/${sermon.id}/outline`;
+  const leave = () => goBack(outline);
+  const entry = entries[index];
+  if (!entry) return <Redirect href={outline} />;
+
+  return (
+    <ThemeScope theme={theme}>
+      <Screen edges={['top']}>
+        <Stack.Screen options={FULL_SCREEN} />
+        <StatusBar hidden />
+        <TimerBar sections={sections} index={index} target={sermon.targetLengthMin} onLeave={leave}>
+          <PreachingOptions theme={theme} />
+        </TimerBar>
+        <PreachingPage
+          key={entry.section.id}
+          entry={entry}
+          caption={t('preach.place', {
+            label: labelOf(entry.section),
+            place: index + 1,
+            count: entries.length,
+          })}
+          passages={sermon.passages}
+        />
+        <PageTurner previous={entries[index - 1]} next={entries[index + 1]} onFinish={leave} />
+      </Screen>
+    </ThemeScope>
+  );
+}

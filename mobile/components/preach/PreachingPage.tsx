@@ -1,0 +1,53 @@
+import type { OutlineEntry } from '@tertius/core/outline';
+import { ScrollView, View } from 'react-native';
+import { KeptNotes } from '@/components/outline/KeptNotes';
+import { Points } from '@/components/outline/Points';
+import { Prose } from '@/components/scripture/Prose';
+import { Column, Text } from '@/components/ui';
+import { useKeptPlace } from '@/hooks/preach/useKeptPlace';
+import { usePreachingLook } from '@/stores/preaching';
+
+interface PreachingPageProps {
+  entry: OutlineEntry;
+  caption: string;
+  passages: string | null;
+}
+
+/** One section, as its outline or in full. */
+export function PreachingPage({ entry, caption, passages }: PreachingPageProps) {
+  const { mode, fontSize } = usePreachingLook();
+  const keptPlace = useKeptPlace();
+  const { kind, body } = entry.section;
+  const headingSize = Math.min(40, fontSize * (kind === 'title' ? 1.5 : 1.25));
+  const setting = { passages, fontSize };
+  return (
+    <ScrollView
+      {...keptPlace}
+      testID="preaching-page"
+      tabIndex={0}
+      scrollsToTop={false}
+      className="flex-1"
+    >
+      <Column className="px-6 pb-12 pt-6" style={{ gap: fontSize }}>
+        <View className="gap-2" aria-live="polite">
+          <Text variant="caption">{caption}</Text>
+          <Text
+            role="heading"
+            className="font-serif-bold text-ink"
+            style={{ fontSize: headingSize, lineHeight: headingSize * 1.25 }}
+          >
+            {entry.heading}
+          </Text>
+        </View>
+        {mode === 'manuscript' && kind !== 'title' && body.trim() !== '' ? (
+          <Prose variant="reading" text={body} {...setting} />
+        ) : (
+          <>
+            <Points entry={entry} {...setting} />
+            <KeptNotes entry={entry} {...setting} />
+          </>
+        )}
+      </Column>
+    </ScrollView>
+  );
+}

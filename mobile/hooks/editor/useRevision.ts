@@ -1,0 +1,30 @@
+import type { OutlineContent, Section } from '@tertius/core/schemas';
+import { useState } from 'react';
+import { useAssistantRequest } from '@/hooks/assistant';
+import { writeByHand } from '@/lib/sectionChanges';
+import { useEdit } from './useEdit';
+
+interface Proposal {
+  body: string;
+  outline: OutlineContent | undefined;
+  baseBody: string;
+}
+
+/** Asks the assistant for another version of a section. Nothing is written until it is accepted. */
+export function useRevision(section: Section) {
+  const request = useAssistantRequest('revise', section.id);
+  const edit = useEdit();
+  const [proposal, setProposal] = useState<Proposal | null>(null);
+
+  async function propose(instruction: string) {
+    const outcome = await request.send(instruction);
+    if (outcome.status !== 'done') return;
+    const { sections, outline, baseBody } = outcome.result;
+    if (sections[0]) setProposal({ body: sections[0].body, outline: outline[0], baseBody });
+  }
+
+  const accept = ({ body, outline }: Proposal) =>
+    edit({ ...writeByHand(section, body), source: 'proposal', outline });
+
+  return { request, proposal, propose, accept, forget: () => setProposal(null) };
+}

@@ -1,0 +1,10 @@
+import type { TextInputProps } from 'react-native';
+
+/** Props for a field that wraps and grows, but holds no line breaks. */
+export const oneLine = (onChange: (text: string) => void) =>
+  ({
+    scrollEnabled: false,
+    submitBehavior: 'blurAndSubmit',
+    enterKeyHint: 'done',
+    onChangeText: (text) => onChange(text.replace(/[\r\n]+/g, ' ')),
+  }) satisfies TextInputProps;

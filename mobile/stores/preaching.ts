@@ -1,0 +1,86 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { preferenceStorage } from '@/lib/preferences';
+import { resetOnSignOut } from './session';
+
+export const PREACHING_THEMES = ['white', 'sepia', 'dark'] as const;
+
+interface PreachingLook {
+  mode: 'outline' | 'manuscript';
+  fontSize: number;
+  /** Null follows the app's light or dark. */
+  theme: (typeof PREACHING_THEMES)[number] | null;
+}
+
+export const usePreachingLook = create<PreachingLook>()(
+  persist((): PreachingLook => ({ mode: 'outline', fontSize: 24, theme: null }), {
+    name: 'preachingLook',
+    storage: preferenceStorage(),
+  }),
+);
+
+/** The sermon being preached. Times are the clock's, so the timer runs on while the app is closed. */
+interface Delivery {
+  sermonId: string | null;
+  sectionId: string | null;
+  /** How far down the section the screen starts, from 0 to 1, which holds at any width. */
+  scrolled: number;
+  runningSince: number | null;
+  /** Time on the timer before it last started. */
+  bankedMs: number;
+  touchedAt: number;
+}
+
+const AT_THE_TOP = { sectionId: null, scrolled: 0, runningSince: null, bankedMs: 0 };
+/** Saturday's rehearsal must not leave its place and timer for Sunday. */
+const ABANDONED_AFTER_MS = 2 * 60 * 60_000;
+
+export const useDelivery = create<Delivery>()(
+  persist((): Delivery => ({ ...AT_THE_TOP, sermonId: null, touchedAt: 0 }), {
+    name: 'delivery',
+    storage: preferenceStorage(),
+  }),
+);
+resetOnSignOut(useDelivery);
+
+const update = (fields: Partial<Delivery>) =>
+  void useDelivery.setState({ ...fields, touchedAt: Date.now() });
+
+export function elapsedMs(
+  { runningSince, bankedMs }: Pick<Delivery, 'runningSince' | 'bankedMs'>,
+  now: number,
+) {
+  return bankedMs + Math.max(0, now - (runningSince ?? now));
+}
+
+export const delivery = {
+  /** Carries on from where this sermon was left, if that was recently. */
+  open: (sermonId: string) => {
+    const last = useDelivery.getState();
+    const resumes = last.sermonId === sermonId && Date.now() - last.touchedAt < ABANDONED_AFTER_MS;
+    update(resumes ? {} : { ...AT_THE_TOP, sermonId });
+  },
+
+  /** The first turn of the page starts a timer that the preacher forgot. */
+  turnTo: (sectionId: string) => {
+    const { runningSince, bankedMs } = useDelivery.getState();
+    update({
+      sectionId,
+      scrolled: 0,
+      runningSince: runningSince ?? (bankedMs === 0 ? Date.now() : null),
+    });
+  },
+
+  scrollTo: (scrolled: number) => update({ scrolled }),
+
+  toggleTimer: () => {
+    const timer = useDelivery.getState();
+    const now = Date.now();
+    update({
+      bankedMs: elapsedMs(timer, now),
+      runningSince: timer.runningSince === null ? now : null,
+    });
+  },
+
+  restart: () => update(AT_THE_TOP),
+};
