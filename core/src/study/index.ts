@@ -1,0 +1,6 @@
+export { headwordOf, lexiconEntry } from './lexicon';
+export { studyNotes, type StudyNotes } from './notes';
+export { relatedTo } from './related';
+export { suggestPassages } from './suggest';
+export { loadTopic, topicsOf, type Topic } from './topics';
+export { occurrencesOf, wordsOf, type TaggedVerse } from './words';
