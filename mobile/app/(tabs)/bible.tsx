@@ -1,0 +1,1 @@
+export { BibleScreen as default } from '@/components/bible/BibleScreen';

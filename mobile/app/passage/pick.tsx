@@ -1,0 +1,1 @@
+export { PassagePickScreen as default } from '@/components/bible/PassagePickScreen';

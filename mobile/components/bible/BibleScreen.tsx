@@ -1,0 +1,54 @@
+import type { PassageRef } from '@tertius/core/schemas';
+import { formatReference } from '@tertius/core/scripture';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StudySheet } from '@/components/study/StudySheet';
+import { Pill, Screen, ThemeScope } from '@/components/ui';
+import { useAskedPassages } from '@/hooks/bible/useAskedPassages';
+import { useReading } from '@/hooks/bible/useReading';
+import { useReadingTheme } from '@/hooks/bible/useReadingTheme';
+import { Reader } from './Reader';
+import { SelectionBar } from './SelectionBar';
+
+export function BibleScreen() {
+  const { t } = useTranslation('bible');
+  const { theme } = useReadingTheme();
+  const reading = useReading();
+  const { visit, selection, origin } = reading;
+  const asked = useAskedPassages(visit);
+  const [study, setStudy] = useState<{ passage: PassageRef; open: boolean } | null>(null);
+
+  return (
+    <ThemeScope theme={theme}>
+      <Screen edges={['top']}>
+        <Reader reading={reading} asked={asked.flatMap(({ ranges }) => ranges)}>
+          {origin && (
+            <Pill
+              icon={Undo2}
+              label={t('returnTo', { reference: formatReference(origin) })}
+              className="self-start"
+              onPress={() => reading.open(origin)}
+            />
+          )}
+          {selection && (
+            <SelectionBar
+              selection={selection}
+              asked={asked}
+              onStudy={() => setStudy({ passage: selection, open: true })}
+              onClear={reading.clear}
+            />
+          )}
+        </Reader>
+        {study && (
+          <StudySheet
+            {...study}
+            onClose={() => setStudy({ ...study, open: false })}
+            onClosed={() => setStudy(null)}
+            onRead={(passage) => reading.open(passage, study.passage)}
+          />
+        )}
+      </Screen>
+    </ThemeScope>
+  );
+}

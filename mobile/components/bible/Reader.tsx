@@ -1,0 +1,42 @@
+import type { PassageRef } from '@tertius/core/schemas';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAndroidBack } from '@/hooks/bible/useAndroidBack';
+import type { Reading } from '@/hooks/bible/useReading';
+import { ChapterPage } from './ChapterPage';
+import { ReaderToolbar } from './ReaderToolbar';
+
+interface ReaderProps {
+  reading: Reading;
+  asked?: readonly PassageRef[];
+  picking?: boolean;
+  /** Floats over the foot of the page. */
+  children: ReactNode;
+}
+
+export function Reader({ reading, asked = [], picking = false, children }: ReaderProps) {
+  const [floatingHeight, setFloatingHeight] = useState(0);
+  useAndroidBack(reading.selection && reading.clear);
+
+  return (
+    <>
+      <ReaderToolbar place={reading.visit} onOpen={reading.open} />
+      <View className="flex-1">
+        <ChapterPage
+          key={reading.visit.id}
+          reading={reading}
+          asked={asked}
+          picking={picking}
+          bottomInset={floatingHeight}
+        />
+        <View
+          pointerEvents="box-none"
+          onLayout={({ nativeEvent }) => setFloatingHeight(nativeEvent.layout.height)}
+          className="absolute bottom-0 w-full max-w-lg gap-2 self-center px-3 pb-3"
+        >
+          {children}
+        </View>
+      </View>
+    </>
+  );
+}

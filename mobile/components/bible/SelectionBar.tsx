@@ -1,0 +1,93 @@
+import type { PassageRef } from '@tertius/core/schemas';
+import { formatReference, overlaps } from '@tertius/core/scripture';
+import { router } from 'expo-router';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Copy from 'lucide-react-native/icons/copy';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button, Icon, IconButton, Tappable, Text } from '@/components/ui';
+import type { AskedPassage } from '@/hooks/bible/useAskedPassages';
+import { useOnline } from '@/hooks/useOnline';
+import { copyPassage } from '@/lib/bible/copyPassage';
+import { FloatingBar } from './FloatingBar';
+
+interface SelectionBarProps {
+  selection: PassageRef;
+  asked: readonly AskedPassage[];
+  onStudy: () => void;
+  onClear: () => void;
+}
+
+const openThread = (ref: string) =>
+  router.navigate({ pathname: '/passage/[ref]', params: { ref } });
+
+export function SelectionBar({ selection, asked, onStudy, onClear }: SelectionBarProps) {
+  const { t } = useTranslation('bible');
+  const online = useOnline();
+  const passage = formatReference(selection);
+  const threads = asked.filter(({ ranges }) => ranges.some((range) => overlaps(range, selection)));
+
+  return (
+    <FloatingBar>
+      <View className="flex-row flex-wrap items-center justify-end gap-1">
+        <Text
+          variant="label"
+          aria-live="polite"
+          className="min-w-28 flex-1 pl-1 text-[15px] leading-5"
+        >
+          {passage}
+        </Text>
+        <Button
+          size="sm"
+          variant="outline"
+          icon={BookOpenText}
+          label={t('selection.study')}
+          className="rounded-full"
+          onPress={onStudy}
+        />
+        <IconButton
+          icon={Copy}
+          label={t('selection.copy')}
+          onPress={() => void copyPassage([selection]).then((copied) => copied && onClear())}
+        />
+        <IconButton icon={X} variant="fill" label={t('selection.clear')} onPress={onClear} />
+      </View>
+      {threads.length > 0 && (
+        <ScrollView className="max-h-28" contentContainerClassName="gap-1">
+          {threads.map(({ reference }) => (
+            <Tappable
+              key={reference}
+              onPress={() => openThread(reference)}
+              className="flex-row items-center gap-2 rounded-xl bg-assistant-tint px-3 py-1"
+            >
+              <Icon as={MessageCircle} size={16} color="assistant" fill="assistant" />
+              <Text className="flex-1 text-sm font-medium text-ink">
+                {t('selection.thread', { reference })}
+              </Text>
+              <Icon as={ChevronRight} size={16} color="muted" />
+            </Tappable>
+          ))}
+        </ScrollView>
+      )}
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          size="sm"
+          variant="tinted"
+          label={t('selection.ask')}
+          disabled={!online}
+          className="max-w-full grow px-2"
+          onPress={() => openThread(passage)}
+        />
+        <Button
+          size="sm"
+          label={t('selection.start')}
+          className="max-w-full grow px-2"
+          onPress={() => router.navigate({ pathname: '/sermon/new', params: { passage } })}
+        />
+      </View>
+    </FloatingBar>
+  );
+}
