@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import timers from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   ModelError,
   type FinishReason,
@@ -75,7 +75,7 @@ async function* inChunks(text: string, pace: Pace | undefined, signal: AbortSign
     if (pace) {
       const tokens = (at + chunk.length) / CHARACTERS_A_TOKEN;
       const due = start + pace.firstTokenMs + ((tokens - 1) * 1000) / pace.tokensPerSecond;
-      await timers.setTimeout(Math.max(0, due - performance.now()), undefined, { signal });
+      await sleep(Math.max(0, due - performance.now()), undefined, { signal });
     }
     signal.throwIfAborted();
     yield chunk;

@@ -27,7 +27,10 @@ export function createTranscript(emit: Run['emit']) {
   function send() {
     if (holding) return;
     const visible = visibleParts();
-    const restart = visible.some(({ text, sent }) => text !== sent && !text.startsWith(sent));
+    const latest = visible.findLastIndex(({ sent }) => sent !== '');
+    const restart = visible.some(({ text, sent }, index) =>
+      index < latest ? text !== sent : !text.startsWith(sent),
+    );
     if (restart) {
       attempt++;
       for (const part of parts) part.sent = '';

@@ -17,7 +17,7 @@ export type WritingErrorCode = keyof typeof FAILURES;
 /** A failure that the preacher is told about. Its cause, if any, is safe to log. */
 export class WritingError extends Error {
   override name = 'WritingError';
-  /** The provider turned the request away or was not there, so it should not count. */
+  /** The request was turned away or never reached the provider, so it should not count. */
   readonly refundable: boolean;
 
   constructor(
@@ -25,6 +25,6 @@ export class WritingError extends Error {
     options?: ErrorOptions,
   ) {
     super(FAILURES[code], options);
-    this.refundable = code === 'provider_busy' || code === 'provider_unavailable';
+    this.refundable = ['provider_busy', 'provider_unavailable', 'too_long'].includes(code);
   }
 }

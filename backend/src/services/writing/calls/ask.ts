@@ -39,6 +39,8 @@ export function createAsk(
     const prompt = question.prompt();
     const composed = composePrompt(prompt, settings.contextTokens, problem);
     const reply = { name: prompt.task, schema: z.toJSONSchema(question.reply) };
+    // Strict servers refuse keywords that they do not know.
+    delete reply.schema.$schema;
     const reader = createReplyReader();
     const deadline = startDeadline();
     const callSignal = AbortSignal.any([signal, deadline.signal]);

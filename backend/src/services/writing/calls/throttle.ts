@@ -1,4 +1,4 @@
-import timers from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { ModelError } from '../languageModel';
 import { WritingError } from '../writingError';
@@ -30,7 +30,7 @@ export function createThrottle(concurrency: number, longestPauseMs: number, sign
 
   async function attempt<Result>(call: () => Promise<Result>) {
     while (performance.now() < resumeAt) {
-      await timers.setTimeout(resumeAt - performance.now(), undefined, { signal });
+      await sleep(resumeAt - performance.now(), undefined, { signal });
     }
     signal.throwIfAborted();
     const sentInWave = wave;

@@ -32,6 +32,12 @@ export function describeFirstDraft(draft: Draft): string {
   return describeLength(draft) + (prompts > 0 ? ` ${waiting} for your own words.` : '');
 }
 
+export function describeNoChange({ sections }: Plan): string {
+  const why =
+    ' Sections that you edited by hand are protected until you release them in the editor.';
+  return `The draft is unchanged.${sections.some(({ fixed }) => fixed) ? why : ''}`;
+}
+
 /** What really changed, from the two drafts and not from the model's word. Null if nothing did. */
 export function describeChanges(before: Draft, after: Plan): string | null {
   const was = new Map(before.sections.map((section) => [section.id, section]));

@@ -4,7 +4,7 @@ import type { Job } from '../job';
 import { requestBlocks, sermonBriefing } from '../prompting/material';
 import { mainPassages } from '../scripture/grounding';
 import type { SermonInput, SermonResult } from '../types';
-import { describeChanges, describeFirstDraft } from './changes';
+import { describeChanges, describeFirstDraft, describeNoChange } from './changes';
 import { openCheckpoint } from './checkpoint';
 import { planFirstDraft } from './firstPlan';
 import type { Plan } from './plan';
@@ -45,7 +45,7 @@ export async function draftSermon(job: Job, input: SermonInput): Promise<SermonR
   };
 
   const changes = isFirst ? describeFirstDraft(after) : describeChanges(before, after);
-  const closing = changes ?? 'The draft is unchanged.';
+  const closing = changes ?? describeNoChange(after);
   transcript.addPart().finish(`*${closing}*`);
   return {
     content: transcript.content(),

@@ -12,16 +12,21 @@ import { resolve, startingPassages, suggestionsBlock } from '../scripture/ground
 import type { SermonInput } from '../types';
 import { divideWords, fewestSections, usualSections, WEIGHTS, wordsFor } from './budgets';
 import type { Checkpoint } from './checkpoint';
-import { keyedSections, SKETCH_WORDS, sketchReply, type Plan, type PlannedSection } from './plan';
-
-const MAX_TEXTS = 3;
+import {
+  keyedSections,
+  MAX_REFERENCES,
+  SKETCH_WORDS,
+  sketchReply,
+  type Plan,
+  type PlannedSection,
+} from './plan';
 
 /** A server that enforces schemas is held to the usual count; any workable count is accepted. */
 function planReply(minutes: number, fewest: number, most: number) {
   return z.object({
     bigIdea: filledLine(),
     title: filledTitle,
-    texts: z.array(line()).meta({ maxItems: MAX_TEXTS }),
+    texts: z.array(line()).meta({ maxItems: MAX_REFERENCES }),
     sections: z
       .array(sketchReply.refine(({ heading }) => heading, 'Give each section a heading.'))
       .min(fewestSections(wordsFor(minutes)))
@@ -47,7 +52,7 @@ function overviewSoFar(soFar: ReplySoFar): string {
 function toPlan({ doc }: SermonInput, reply: PlanReply): Plan {
   const { targetLengthMin } = doc.sermon;
   const chosen = [reply.texts, reply.sections.flatMap(({ verses }) => verses)].map((typed) =>
-    resolve(typed).slice(0, MAX_TEXTS),
+    resolve(typed).slice(0, MAX_REFERENCES),
   );
   const texts = [startingPassages(doc.sermon), ...chosen].find(({ length }) => length > 0);
   const passages = texts ? formatReferences(texts) : null;

@@ -1,18 +1,25 @@
 import { SECTION_KINDS, type Draft, type SermonDoc } from '@tertius/core/schemas';
+import { formatReference } from '@tertius/core/scripture';
 import { draftOf } from '@tertius/core/sync';
 import { countWords } from '@tertius/core/text';
 import { z } from 'zod';
 import type { Block } from '../prompting/blocks';
 import type { KeyedSection } from '../prompting/material';
 import { headingLine, line } from '../replies';
+import { resolve } from '../scripture/grounding';
 import { sum } from './budgets';
+
+export const MAX_REFERENCES = 3;
 
 /** What the model says of a section before it is written. */
 export const sketchReply = z.object({
   kind: z.enum(SECTION_KINDS).exclude(['title']),
   heading: headingLine,
   claim: line(),
-  verses: z.array(line()).meta({ maxItems: 3 }),
+  verses: z
+    .array(line())
+    .overwrite((typed) => resolve(typed).slice(0, MAX_REFERENCES).map(formatReference))
+    .meta({ maxItems: MAX_REFERENCES }),
   image: line(),
   handover: line(),
 });

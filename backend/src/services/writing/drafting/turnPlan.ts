@@ -27,6 +27,8 @@ function turnReply({ doc }: SermonInput) {
       const plan = applyEdits(doc, edits);
       const lacking = edits.minutes === null ? 0 : sectionsLacking(plan);
       if (lacking > 0) context.addIssue(`That length needs at least ${lacking} more new sections.`);
+      if (plan.sections.every(({ kind }) => kind === 'title'))
+        context.addIssue('No section is left.');
       if (plan.sections.length > LIMITS.sections) {
         context.addIssue(`A sermon may have at most ${LIMITS.sections} sections.`);
       }
