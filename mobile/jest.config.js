@@ -1,4 +1,5 @@
-const UNTRANSPILED = '@gluestack-ui|@gorhom|@shopify/flash-list|nativewind|lucide-react-native';
+const UNTRANSPILED =
+  '@gluestack-ui|@gorhom|@shopify/flash-list|nativewind|lucide-react-native|bible-passage-reference-parser';
 const SCRIPTS = '\\.[jt]sx?$';
 
 function project(platform) {

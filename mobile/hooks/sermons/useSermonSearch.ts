@@ -6,8 +6,8 @@ import { searchTitles } from '@/lib/sermons/titleSearch';
 
 interface DeepResult {
   query: string;
-  /** `null` when storage could not be read. */
-  matches: Match[] | null;
+  matches: Match[];
+  state: 'running' | 'done' | 'failed';
 }
 
 /** Title matches come at once; matches by passage and text follow without holding up typing. */
@@ -16,15 +16,19 @@ export function useSermonSearch(sermons: readonly SermonSummary[], query: string
   const deepSearch = useMemo(() => createDeepSearch((id) => library.readSermon(id)), [library]);
   const titles = useMemo(() => (query ? searchTitles(sermons, query) : []), [sermons, query]);
   const [latest, setLatest] = useState<DeepResult>();
-  const deep = latest?.query === query ? latest.matches : undefined;
+  const deep = latest?.query === query ? latest : undefined;
 
   useEffect(() => {
     if (!query) return;
     const search = new AbortController();
-    const finish = (matches: Match[] | null) => {
-      if (!search.signal.aborted) startTransition(() => setLatest({ query, matches }));
+    const { signal } = search;
+    const show = (state: DeepResult['state'], matches: Match[]) => {
+      if (!signal.aborted) startTransition(() => setLatest({ query, matches, state }));
     };
-    deepSearch(sermons, query, search.signal).then(finish, () => finish(null));
+    deepSearch(sermons, query, { signal, onProgress: (found) => show('running', found) }).then(
+      (found) => show('done', found),
+      () => show('failed', []),
+    );
     return () => search.abort();
   }, [deepSearch, sermons, query]);
 
@@ -35,12 +39,13 @@ export function useSermonSearch(sermons: readonly SermonSummary[], query: string
     for (const { id } of titles) others.delete(id);
     return [
       ...titles.map((sermon): Match => ({ sermon, by: 'title' })),
-      ...(deep ?? []).flatMap((match) => {
+      ...(deep?.matches ?? []).flatMap((match) => {
         const sermon = others.get(match.sermon.id);
         return sermon ? [{ ...match, sermon }] : [];
       }),
     ];
   }, [sermons, query, titles, deep]);
 
-  return { matches, searching: query !== '' && deep === undefined, failed: deep === null };
+  const state = query ? (deep?.state ?? 'running') : 'done';
+  return { matches, searching: state === 'running', failed: state === 'failed' };
 }

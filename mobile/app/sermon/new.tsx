@@ -1,0 +1,1 @@
+export { NewSermonScreen as default } from '@/components/newSermon/NewSermonScreen';
