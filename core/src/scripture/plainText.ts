@@ -1,5 +1,6 @@
 /**
- * Evens out spaces, dashes, emphasis marks and line ends, and joins hard-wrapped lines.
+ * Evens out spaces, dashes, emphasis marks and line ends, joins hard-wrapped lines, and turns
+ * "23rd Psalm" round.
  * Every character keeps its offset, so what is found in the result points into the original.
  */
 export function plainText(text: string): string {
@@ -9,6 +10,7 @@ export function plainText(text: string): string {
     .replace(/[^\S\n ]|[*_\u200b]/g, ' ')
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/：/g, ':')
+    .replace(/\b(\d{1,3})(?:st|nd|rd|th) Psalm\b/gi, 'Psalm   $1')
     .replace(/([\w.,;:] ?)\n(?! {0,8}\d{1,3}[.)] )(?= {0,8}\w)/g, '$1 ');
 }
 

@@ -1,42 +1,44 @@
 import { loadBook } from './bible';
 import { BOOKS } from './books';
-import { firstIndex } from './sorted';
+import { bundledSpelling } from './spelling';
 import type { BibleVerse, TextRange } from './types';
 
-/** A book as one lower-case string of words, " in the beginning … \n and the earth … ". */
 interface BookIndex {
   verses: readonly BibleVerse[];
+  /** Each verse in lower case with no punctuation, and a space at both ends. */
   lines: string[];
+  /** The lines joined, so that one native scan covers the book. */
   text: string;
-  ends: number[];
+  /** A verse's row by the offset of the line break that ends it. */
+  rows: Map<number, number>;
 }
 
 const MAX_QUERY_CHARACTERS = 600;
+/** One word today, two in the KJV. */
+const CLOSED_UP = /\b(to(?=day|morrow|night)|for(?=ever)|(?:any|every)(?=thing|one|where))/gi;
+
 const indexes = new Map<string, BookIndex>();
 
-const simplify = (text: string) =>
-  text
-    .toLowerCase()
-    .replace(/[!'(),.:;?-]/g, '')
-    .replace(/—/g, '');
+const simplify = (text: string) => text.toLowerCase().replace(/[!'(),.:;?—-]/g, '');
 
 function termsOf(query: string): string[] {
-  const typed = query.slice(0, MAX_QUERY_CHARACTERS).normalize('NFKD');
-  return (
-    typed
-      .toLowerCase()
-      .replace(/æ/g, 'ae')
-      .replace(/\b['’-]\b|[\u0300-\u036f]/g, '')
-      .match(/[a-z\d]+/g) ?? []
-  );
+  const typed = query
+    .slice(0, MAX_QUERY_CHARACTERS)
+    .replace(/\b-\b/g, '')
+    .replace(CLOSED_UP, '$1 ');
+  return typed
+    .split(/[^\w'’\u00c0-\u1fff]+/)
+    .map(bundledSpelling)
+    .filter(Boolean);
 }
 
 async function indexBook(name: string): Promise<BookIndex> {
   const verses = await loadBook(name);
-  const text = simplify(` ${verses.map((verse) => verse.text).join(' \n ')} `);
+  const text = simplify(` ${verses.map((verse) => verse.text).join(' \n ')} \n`);
   const lines = text.split('\n');
-  let end = 0;
-  const index = { verses, lines, text, ends: lines.map((line) => (end += line.length + 1)) };
+  let end = -1;
+  const rows = new Map(lines.map((line, row) => [(end += line.length + 1), row]));
+  const index = { verses, lines, text, rows };
   indexes.set(name, index);
   return index;
 }
@@ -47,15 +49,11 @@ async function indexBook(name: string): Promise<BookIndex> {
  */
 export async function searchBible(query: string): Promise<BibleVerse[]> {
   const terms = termsOf(query);
-  const beginnings = [...new Set(terms)]
-    .map((term) => ` ${term}`)
-    .sort((a, b) => b.length - a.length);
-  const [longest, ...others] = beginnings;
+  const [longest] = [...terms].sort((a, b) => b.length - a.length);
   if (!longest) return [];
+  const beginnings = [...new Set(terms)].map((term) => ` ${term}`);
   const phrase = ` ${terms.join(' ')}`;
   const wholePhrase = `${phrase} `;
-  // Engines find a string by its first character, and a space is the commonest of all.
-  const needle = longest.slice(1);
 
   const exact: BibleVerse[] = [];
   const begun: BibleVerse[] = [];
@@ -63,14 +61,13 @@ export async function searchBible(query: string): Promise<BibleVerse[]> {
   const books = await Promise.all(
     BOOKS.map(async ({ name }) => indexes.get(name) ?? indexBook(name)),
   );
-  for (const { verses, lines, text, ends } of books) {
-    for (let at = text.indexOf(needle); at >= 0; at = text.indexOf(needle, at + 1)) {
-      if (text[at - 1] !== ' ') continue;
-      const row = firstIndex(ends, (end) => end > at);
+  for (const { verses, lines, text, rows } of books) {
+    for (let at = text.indexOf(longest); at >= 0; at = text.indexOf(longest, at)) {
+      at = text.indexOf('\n', at);
+      const row = rows.get(at) ?? -1;
       const line = lines[row] ?? '';
       const verse = verses[row];
-      at = ends[row] ?? text.length;
-      if (!verse || !others.every((term) => line.includes(term))) continue;
+      if (!verse || !beginnings.every((term) => line.includes(term))) continue;
       if (line.includes(wholePhrase)) exact.push(verse);
       else (line.includes(phrase) ? begun : scattered).push(verse);
     }

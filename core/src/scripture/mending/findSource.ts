@@ -11,7 +11,14 @@ const CANDIDATES = 30;
 const SHORTEST_VERSES = 10;
 
 /** Verses that hold the quotation's opening phrase, or the most of its rarer words. */
-async function candidatesFor(words: readonly string[]): Promise<BibleVerse[]> {
+async function candidatesFor(
+  words: readonly string[],
+  cited: PassageRef | undefined,
+): Promise<BibleVerse[]> {
+  const nearness = ({ book, chapter }: BibleVerse) =>
+    Number(book === cited?.book) * (chapter === cited?.chapter ? 2 : 1);
+  const nearestFirst = (a: BibleVerse, b: BibleVerse) => nearness(b) - nearness(a);
+
   const scores = new Map<BibleVerse, number>();
   const longest = [...new Set(words)].sort((a, b) => b.length - a.length).slice(0, WORDS_SEARCHED);
   for (const word of longest.filter(({ length }) => length > 3)) {
@@ -20,11 +27,13 @@ async function candidatesFor(words: readonly string[]): Promise<BibleVerse[]> {
     for (const verse of verses) scores.set(verse, (scores.get(verse) ?? 0) + weight);
   }
   const ranked = [...scores]
-    .sort((a, b) => b[1] - a[1])
+    .sort((a, b) => b[1] - a[1] || nearestFirst(a[0], b[0]))
     .slice(0, CANDIDATES)
     .map(([verse]) => verse);
   const opening = await searchBible(words.slice(0, 8).join(' '));
-  return [...new Set([...opening.slice(0, CANDIDATES), ...ranked])];
+  return [...new Set([...opening.sort(nearestFirst).slice(0, CANDIDATES), ...ranked])].sort(
+    nearestFirst,
+  );
 }
 
 /** The verses that hold the excerpts exactly, if they do so round `verse`. */
@@ -32,7 +41,7 @@ async function exactlyAround(verse: BibleVerse, excerpts: readonly string[], rea
   const book = await loadBook(verse.book);
   const index = book.indexOf(verse);
   for (const verses of [[verse], book.slice(Math.max(0, index - reach), index + reach + 1)]) {
-    const place = locate(excerpts, verses.map(lettersOf).join(''));
+    const place = locate(excerpts, verses);
     if (!place) continue;
     let end = 0;
     return verses.filter((row) => {
@@ -51,9 +60,7 @@ async function exactlyAround(verse: BibleVerse, excerpts: readonly string[], rea
 export async function findSource(quotation: string, cited: PassageRef | undefined) {
   const words = quotation.toLowerCase().match(/[a-z]+(?:['’-][a-z]+)*/g) ?? [];
   if (words.length < 2) return null;
-  const nearness = ({ book, chapter }: BibleVerse) =>
-    Number(book === cited?.book) * (chapter === cited?.chapter ? 2 : 1);
-  const candidates = (await candidatesFor(words)).sort((a, b) => nearness(b) - nearness(a));
+  const candidates = await candidatesFor(words, cited);
 
   const excerpts = excerptsOf(quotation, Number.isInteger);
   for (const verse of candidates) {

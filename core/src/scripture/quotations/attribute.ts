@@ -17,8 +17,16 @@ export interface Link {
 const REACH = 400;
 const PHRASE = 80;
 
+/** Psalm 23: “The Shepherd Psalm” */
 const isTitle = (words: string) =>
-  /^(?:(?:[A-Z][a-z'’]*|of|the|and|in|a)\W{0,2}\b){2,8}\W?$/.test(words.slice(0, PHRASE));
+  words.length < 40 &&
+  /[a-z] \S/.test(words) &&
+  !/(?:^| )(?!(?:of|the|and|in|a) )[a-z]/.test(words);
+
+/** “Doors open” (10:30) has the shape of a citation. */
+const mayBeTime = (text: string, quotation: Quotation, citation: Citation) =>
+  /^(?:1[0-2]|\d):[0-5][05]$/.test(text.slice(citation.start, citation.end)) &&
+  !phrasing.KJV_DICTION.test(text.slice(quotation.start, quotation.end));
 
 function nearness(between: string): Bond | null {
   if (phrasing.PARAGRAPH_BREAK.test(between)) return null;
@@ -31,10 +39,9 @@ function bondAfter(text: string, quotation: Quotation, citation: Citation): Bond
   const next = text.slice(citation.end, citation.end + PHRASE);
   if (between.length <= PHRASE) {
     const standsAlone = phrasing.ENDS_CITATION.test(next);
-    // After a blank line, a reference with no dash or bracket heads what follows.
-    const attached =
-      !phrasing.PARAGRAPH_BREAK.test(between) ||
-      (/[(~-]/.test(between) && /^[^"“\n]{0,24}(?:\n|$)/.test(next));
+    // After a blank line, a reference with no dash or bracket may head what follows.
+    const signsOff = /[(~-]/.test(between) && /^[^"“\n]{0,24}(?:\n|$)/.test(next);
+    const attached = signsOff || !phrasing.PARAGRAPH_BREAK.test(between);
     const beside =
       phrasing.BESIDE_AFTER.test(between) && (standsAlone || phrasing.SAYS_NEXT.test(next));
     if (attached && (beside || phrasing.BRACKET_AFTER.test(between))) return 'credited';
@@ -55,9 +62,20 @@ function bondBefore(text: string, quotation: Quotation, citation: Citation): Bon
   const carried = quotation.form === 'block' || /: *\n/.test(between);
   const lead = carried ? between.replace(/\n[\s>"“‘']*$/, ' ') : between;
   const bond = nearness(lead + words.charAt(0));
-  const announced = phrasing.LEADS_IN.test(between.slice(-PHRASE)) && !/["”]./.test(lead.trimEnd());
-  const follows = bond === 'sentence' ? announced : /^\.[\s>"“]*$/.test(between);
-  return follows && phrasing.KJV_DICTION.test(words) ? 'credited' : bond;
+  if (/^\.[\s>"“]*$/.test(between)) {
+    const before = text.slice(Math.max(0, citation.start - PHRASE), citation.start);
+    const isReading = phrasing.NAMES_THE_READING.test(before) || phrasing.KJV_DICTION.test(words);
+    const isSigned = /\n[> ]*-/.test(words);
+    return isReading && !isSigned ? 'credited' : bond;
+  }
+  const announced =
+    bond === 'sentence' &&
+    phrasing.LEADS_IN.test(between.slice(-PHRASE)) &&
+    !/["”]./.test(lead.trimEnd()) &&
+    !phrasing.PARAPHRASES.test(between);
+  return announced && (phrasing.REPORTS.test(between) || phrasing.KJV_DICTION.test(words))
+    ? 'credited'
+    : bond;
 }
 
 const isCredited = (link: Link | null | undefined): link is Link => link?.bond === 'credited';
@@ -74,7 +92,11 @@ export function attribute(
     const link = (citation: Citation | undefined, bondOf: typeof bondAfter): Link | null => {
       const bond = citation && bondOf(text, quotation, citation);
       if (!bond) return null;
-      const loose = bond === 'credited' && (quotation.form === 'italics' || taken.has(citation));
+      const loose =
+        bond === 'credited' &&
+        (quotation.form === 'italics' ||
+          taken.has(citation) ||
+          mayBeTime(text, quotation, citation));
       return { citation, bond: loose ? 'sentence' : bond };
     };
     const before = link(citations[index - 1], bondBefore);

@@ -1,55 +1,11 @@
 import type { PassageRef } from '../../schemas';
-import { loadPassage } from '../bible';
 import { plainText } from '../plainText';
-import type { Resolved } from '../references/resolve';
 import type { FoundReference, ScriptureCheck, TextRange } from '../types';
-import { attribute, type Bond, type Link } from './attribute';
-import { findCitations, type Citation } from './citations';
+import { attribute } from './attribute';
+import { findCitations } from './citations';
 import { findQuotations } from './findQuotations';
-import { likeness } from './likeness';
-import { isExact } from './match';
-import { CITATION_CLOSE, KJV_DICTION } from './phrasing';
-
-interface Verdict extends Resolved {
-  citation: Citation;
-  verify: boolean;
-}
-
-const MAX_VERSES = 500;
-const TOO_WIDE = `Cite ${MAX_VERSES} verses or fewer, so that the quotation can be checked`;
-
-/** How much inexact words must echo a passage before they count as a misquotation of it. */
-const ECHO: Record<Bond, { pairs: number; share: number }> = {
-  credited: { pairs: 0, share: 0 },
-  sentence: { pairs: 2, share: 0.3 },
-  paragraph: { pairs: 3, share: 0.6 },
-};
-
-const sizeOf = (references: readonly PassageRef[]) =>
-  references.reduce((sum, ref) => sum + ref.verseEnd - ref.verseStart + 1, 0);
-
-async function judge(text: string, words: string, links: readonly Link[]): Promise<Verdict | null> {
-  let closest: Verdict | null = null;
-  let closestShare = -Infinity;
-  for (const { citation, bond } of links) {
-    // “Doors open” (10:30) has the shape of a citation, so bare figures need more to go on.
-    const mayBeTime =
-      /^\d+:\d\d$/.test(text.slice(citation.start, citation.end)) && !KJV_DICTION.test(words);
-    const needed = ECHO[mayBeTime && bond === 'credited' ? 'sentence' : bond];
-    for (const written of citation.readings) {
-      const reading =
-        sizeOf(written.references) > MAX_VERSES ? { references: [], problem: TOO_WIDE } : written;
-      const verses = await loadPassage(reading.references);
-      if (isExact(words, verses)) return { ...reading, citation, verify: false };
-      const { pairs, share } = likeness(words, verses);
-      const rank = reading.problem ? -1 : share;
-      if (pairs < needed.pairs || share < needed.share || rank <= closestShare) continue;
-      closest = { ...reading, citation, verify: true };
-      closestShare = rank;
-    }
-  }
-  return closest;
-}
+import { createJudge } from './judge';
+import { CITATION_CLOSE } from './phrasing';
 
 /** Past the bracket or quotation mark that closes whichever comes last. */
 function markerOffset(text: string, quotation: TextRange, citation: TextRange): number {
@@ -74,12 +30,10 @@ export async function checkQuotations(
 
   const checks: ScriptureCheck[] = [];
   const unquoted = new Set(found);
-  for (const { quotation, links } of attribute(
-    text,
-    findQuotations(source, text, citations),
-    citations,
-  )) {
-    const verdict = await judge(text, text.slice(quotation.start, quotation.end), links);
+  const judge = createJudge();
+  const quotations = findQuotations(source, text, citations);
+  for (const { quotation, links } of attribute(text, quotations, citations)) {
+    const verdict = await judge(text.slice(quotation.start, quotation.end), links);
     if (!verdict) continue;
     const { citation } = verdict;
     for (const part of citation.parts) unquoted.delete(part);

@@ -27,38 +27,42 @@ function trim(text: string, range: TextRange): TextRange {
   return { start, end };
 }
 
-/** Everything in a block quote is quoted, except its citations and a short lead-in: `Paul says, “…”`. */
+/** Whether quotation marks enclose all of `words`, but for a short lead-in or a closing "see". */
+function isMarkedOut(text: string, words: TextRange, quoted: readonly TextRange[]): boolean {
+  const [first] = quoted;
+  if (!first) return false;
+  const lastEnd = quoted.reduce((last, { end }) => Math.max(last, end), 0);
+  const lead = text.slice(words.start, first.start);
+  const trail = text.slice(lastEnd, words.end);
+  return (
+    lead.length + trail.length < 80 &&
+    (!lead || LEAD_IN.test(lead)) &&
+    /^\W*(?:see|cf\.?)?$/i.test(trail)
+  );
+}
+
+/** Everything in a block quote is quoted, except its citations and a remark after the last one. */
 function splitBlock(
   text: string,
   block: TextRange,
   citations: readonly TextRange[],
   quoted: readonly TextRange[],
-) {
-  const parts: TextRange[] = [];
-  let start = block.start;
-  for (const stop of [...within(citations, block), { start: block.end, end: block.end }]) {
-    const whole = trim(text, { start, end: stop.start });
-    const inner = within(quoted, { start, end: stop.start });
-    const [first] = inner;
+): TextRange[] {
+  const inside = within(citations, block);
+  const afterCitation = ({ end }: TextRange) =>
+    end + (AFTER_CITATION.exec(text.slice(end, end + 30))?.[0].length ?? 0);
+  return [block.start, ...inside.map(afterCitation)].flatMap((start, i) => {
+    const end = inside[i]?.start ?? block.end;
+    const words = trim(text, { start, end });
+    const marked = within(quoted, { start, end });
     const isRemark =
-      parts.length > 0 &&
-      stop.start === block.end &&
-      !text.slice(start, whole.start).includes('\n');
-    const allMarked =
-      first &&
-      (first.start <= whole.start ||
-        LEAD_IN.test(text.slice(whole.start, first.start).slice(0, 80))) &&
-      inner.some(
-        ({ end }) =>
-          end >= whole.end ||
-          /^\W*(?:see|cf)\W*$/i.test(text.slice(end, Math.min(whole.end, end + 12))),
-      );
-    if (isRemark || allMarked)
-      parts.push(...inner.map((part) => ({ ...part, end: Math.min(part.end, stop.start) })));
-    else if (whole.start < whole.end) parts.push(whole);
-    start = stop.end + (AFTER_CITATION.exec(text.slice(stop.end, stop.end + 30))?.[0].length ?? 0);
-  }
-  return parts;
+      i > 0 &&
+      i === inside.length &&
+      !/^[: -]*$|\n/.test(text.slice(inside[i - 1]?.end, words.start));
+    if (!isRemark && !isMarkedOut(text, words, marked))
+      return words.start < words.end ? [words] : [];
+    return marked.map((part) => ({ ...part, end: Math.min(part.end, end) }));
+  });
 }
 
 /**

@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import type { BibleVerse } from '../types';
 import { wordKeys } from './words';
 
@@ -46,20 +47,17 @@ function pairsOf(keys: readonly string[]): (string | null)[] {
   });
 }
 
-const versePairs = new WeakMap<BibleVerse, string>();
-
-function pairsOfVerse(verse: BibleVerse): string {
-  const pairs = versePairs.get(verse) ?? `|${pairsOf(wordKeys(verse.text)).join('|')}|`;
-  versePairs.set(verse, pairs);
-  return pairs;
-}
+const pairsOfVerse = remembered((verse: BibleVerse) => pairsOf(wordKeys(verse.text)));
+const pairsOfPassage = remembered(
+  (verses: readonly BibleVerse[]) => new Set(verses.flatMap(pairsOfVerse)),
+);
 
 /** How much of a quotation echoes a passage: the word pairs that they share, and their share of all. */
 export function likeness(quotation: string, verses: readonly BibleVerse[]) {
-  const passage = verses.map(pairsOfVerse).join('');
+  const passage = pairsOfPassage(verses);
   const quoted = pairsOf(wordKeys(quotation).slice(0, WORDS_COMPARED)).filter(
     (pair) => pair !== null,
   );
-  const pairs = quoted.filter((pair) => passage.includes(`|${pair}|`)).length;
+  const pairs = quoted.filter((pair) => passage.has(pair)).length;
   return { pairs, share: pairs / Math.max(quoted.length, 1) };
 }

@@ -1,21 +1,25 @@
+import { remembered } from '../remembered';
 import type { BibleVerse, TextRange } from '../types';
 import { wordKeys } from './words';
 
 export const ELLIPSIS = /…|\.(?:\s?\.){2,}/;
 const NEGATION = /^(?:not|no|never|neither|nor)$/;
 
-const runTogether = new WeakMap<BibleVerse, string>();
-
 /** "ForGodSoLoved": word division drops out, and the capitals still show where words begin. */
-export function lettersOf(verse: BibleVerse): string {
-  const letters =
-    runTogether.get(verse) ??
-    wordKeys(verse.text)
-      .map((key) => key.charAt(0).toUpperCase() + key.slice(1))
-      .join('');
-  runTogether.set(verse, letters);
-  return letters;
-}
+export const lettersOf = remembered((verse: BibleVerse) =>
+  wordKeys(verse.text)
+    .map((key) => key.charAt(0).toUpperCase() + key.slice(1))
+    .join(''),
+);
+
+const prepare = remembered((verses: readonly BibleVerse[]) => {
+  const passage = verses.map(lettersOf).join('');
+  return {
+    passage,
+    letters: passage.toLowerCase(),
+    numbers: new Set(verses.map(({ verse }) => verse)),
+  };
+});
 
 /** The letters of each stretch between ellipses. Verse numbers copied in with the text drop out. */
 export function excerptsOf(
@@ -32,9 +36,12 @@ export function excerptsOf(
     .filter(Boolean);
 }
 
-/** Where the excerpts stand, whole words and in order, in a passage spelled by `lettersOf`. */
-export function locate(excerpts: readonly string[], passage: string): TextRange | null {
-  const letters = passage.toLowerCase();
+/** Where the excerpts stand, whole words and in order, among the `lettersOf` some verses. */
+export function locate(
+  excerpts: readonly string[],
+  verses: readonly BibleVerse[],
+): TextRange | null {
+  const { passage, letters } = prepare(verses);
   const startsWord = (at: number) => at === passage.length || passage[at] !== letters[at];
   let found: TextRange | null = null;
   for (const excerpt of excerpts) {
@@ -54,7 +61,7 @@ export function locate(excerpts: readonly string[], passage: string): TextRange 
 }
 
 export function isExact(quotation: string, verses: readonly BibleVerse[]): boolean {
-  const numbers = new Set(verses.map(({ verse }) => verse));
+  const { numbers } = prepare(verses);
   const excerpts = excerptsOf(quotation, (number) => numbers.has(number));
-  return locate(excerpts, verses.map(lettersOf).join('')) !== null;
+  return locate(excerpts, verses) !== null;
 }

@@ -15,20 +15,32 @@ const pattern = (source: string) => new RegExp(source, 'i');
 export const BRACKET_AFTER = pattern(String.raw`${CLOSING}(?:>\s*)*[([] *(?:${VERSION},? )?$`);
 /** “…” — John 3:16, or with no dash. It counts when `ENDS_CITATION` follows. */
 export const BESIDE_AFTER = pattern(String.raw`${CLOSING}(?:>\s*)*(?:[~-]+ *)?$`);
-export const ENDS_CITATION = pattern(String.raw`^${LABEL}[ )]*(?:$|[\n.;"”-]|, and\b)`);
+export const ENDS_CITATION = pattern(
+  String.raw`^${LABEL}[ )]*(?:$|[\n.;”]|"(?!\w)|-+ *[^\s"“-]|, (?:and|a|the)\b)`,
+);
 /** “…,” says Paul in Romans 8:28 */
 export const CREDIT_AFTER = pattern(
-  String.raw`^[ "”'’»,-]*(?:as |so )?(?:${SPEAKER} ${SAYS}${MANNER} (?:in|at)|${SAYS}(?: ${SPEAKER} in)?|according to) +$`,
+  String.raw`^[ "”'’»,-]*(?:as |so )?(?:${SPEAKER} ${SAYS}${MANNER} (?:in|at)|${SAYS}(?: ${SPEAKER} in)?|according to) +$|${CLOSING}(?:(?:he|${SPEAKER}) ${SAYS}${MANNER}|${SAYS} ${SPEAKER})[ .]*\($`,
 );
 /** “…,” Romans 8:28 tells us. Tested on what follows the citation. */
-export const SAYS_NEXT = pattern(String.raw`^ +${SAYS}${MANNER}(?:\.|, *["“])`);
+export const SAYS_NEXT = pattern(String.raw`^ +${SAYS}(?: us)?(?:\.|, *["“])`);
 
 /** John 3:16 says, “…”; In John 3:16 we read: “…” */
 export const CREDIT_BEFORE = pattern(
-  String.raw`^\.?${LABEL}[ ,)\]]*(?:(?:where|when|and|as) )?(?:${SPEAKER} )?(?:(?:\w+ly|also|himself) )?${SAYS}${MANNER}${OPENING}`,
+  String.raw`^\.?${LABEL}[ ,)\]]*(?:(?:(?:where|when|and|as) )?${SPEAKER} )?(?:(?:\w+ly|also|himself) )?${SAYS}${MANNER}${OPENING}`,
 );
 /** John 3:16: “…” */
-export const BESIDE_BEFORE = pattern(String.raw`^${LABEL}[)\]]?${OPENING}`);
+export const BESIDE_BEFORE = pattern(String.raw`^(?![)\]] +["“'‘])${LABEL}[)\]]?${OPENING}`);
+/** In John 14:6 he tells Thomas, “…”; Romans 8:28 gives us this promise: “…” */
+export const REPORTS = pattern(
+  String.raw`^,? (?:he|${SPEAKER}) (?:\w+ly )?(?!said|told)${SAYS}\b|\b(?:promise|words|verse|text|command|warning|assurance|invitation)[,:]${OPENING}|: *\n${OPENING}`,
+);
+/** Paul says, in effect, “…” */
+export const PARAPHRASES =
+  /\b(?:in effect|in other words|as if|as though|as it were|essentially|basically|paraphras\w+|is saying|not say)\b/i;
+/** Our text is Romans 8:28. Tested on what comes before the citation. */
+export const NAMES_THE_READING =
+  /\b(?:(?:text|reading|passage|lesson)\b[^.]{0,30} (?:is|from|in)|hear|listen to) +$/i;
 /** Any other words that lead into a quotation. */
 export const LEADS_IN = pattern(String.raw`(?:[,:]|\b${SAYS}${MANNER})${OPENING}`);
 
@@ -40,7 +52,7 @@ export const JOINS_QUOTATIONS = pattern(
 export const SENTENCE_BREAK = /(?<!\b(?:St|Dr|Mr|Mrs|cf|viz))[.!?]["”'’)]* +["“'‘(]?[A-Z1-3]|\n/;
 export const PARAGRAPH_BREAK = /\n *(?:\n|[+-] |\d+\. )/;
 export const KJV_DICTION =
-  /\b(?:thou|thee|thy|thine|ye|unto|hath|saith|shalt|verily|[a-z]{3,}[^i]eth)\b/i;
+  /\b(?:thou|thee|thy|thine|ye|unto|hath|saith|shalt|verily|(?!Elizab|Nazar|Kenn|Macb)[a-z]{2,20}[^\Wie]eth)\b/i;
 
 /** What closes a citation: the translation's name and the bracket. */
 export const CITATION_CLOSE = new RegExp(

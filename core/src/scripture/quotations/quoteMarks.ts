@@ -2,7 +2,7 @@ import type { TextRange } from '../types';
 
 const MARK_OR_BREAK = /["“”„«»'‘’]|\n[ >]*(?=\n)/g;
 const ALPHANUMERIC = /[a-zA-Z\d\u00c0-\u1fff]/;
-const ELISION = /^(?:tis|twas|twill|em|til|cause|n|\d\ds?)\b/i;
+const ELISION = /^(?:[Tt](?:is|was|will)|em|til|n|\d\ds?)\b/;
 
 type Role = 'opens' | 'closes' | 'neither';
 
@@ -19,7 +19,7 @@ function roleOfDouble(mark: string, before: string, after: string, isOpen: boole
 }
 
 function roleOfSingle(mark: string, before: string, ahead: string): Role {
-  if (/[\s([:"“>-]/.test(before)) {
+  if (/\s/.test(before) || (/[([:"“>-]/.test(before) && /^\S/.test(ahead))) {
     return mark !== '’' && /^\S/.test(ahead) && !ELISION.test(ahead) ? 'opens' : 'neither';
   }
   return ALPHANUMERIC.test(ahead.charAt(0)) ? 'neither' : 'closes';
@@ -27,7 +27,8 @@ function roleOfSingle(mark: string, before: string, ahead: string): Role {
 
 /** The mark in "the disciples' feet" may or may not close a quotation. */
 const mayBePossessive = (text: string, at: number) =>
-  /^s. [a-zA-Z]|^s.[,;:.]/.test(text.slice(at - 1, at + 3));
+  /^(?:.[sx]|ce).(?: [a-zA-Z]|[,;:.])/.test(text.slice(at - 2, at + 3));
+const isMidSentence = (text: string, at: number) => /^ [a-z]/.test(text.slice(at + 1, at + 3));
 
 /**
  * What stands between quotation marks, nested quotations included, in order of their starts.
@@ -61,7 +62,7 @@ export function findQuoted(text: string): TextRange[] {
     else if (
       lastSingle &&
       mayBePossessive(text, lastSingle.end) &&
-      !/^s. [a-z]/.test(text.slice(end - 1, end + 3))
+      !(mayBePossessive(text, end) && isMidSentence(text, end))
     ) {
       lastSingle.end = end;
     }

@@ -22,7 +22,10 @@ function askParser(name: string): Book[] {
     const osis = whole?.osis.split('.')[0];
     if (osis) return BOOKS.filter((book) => withoutNumber(book.osis) === withoutNumber(osis));
   }
-  return [];
+  // The parser knows only the usual places to cut a name short.
+  const fullName = (book: Book) => book.name.replace(/^\d /, '').toLowerCase();
+  const begun = name.length > 3 ? BOOKS.filter((book) => fullName(book).startsWith(name)) : [];
+  return /^cant(?:icles)?$/.test(name) ? askParser('song') : begun;
 }
 
 /** Every book that goes by a name: one for "Rom", two for "Kings", four for "Jn". */

@@ -6,9 +6,9 @@ export const COUNTED =
   /^[ -]?(?:(?:second|minute|hour|day|night|week|month|year|time|dollar|pound|cent|mile|point|kid|student)s?|people|men|women|children|feet|percent|per cent|more|other|hundred|thousand|million|[ap]\.?m|o['’]clock)\b/i;
 
 const EVERYDAY_WORD =
-  /^(?:is|am|he|so|ho|la|re|de|na|ma|mi|pm|pa|es|ti|da|ne|act|number|song|son|pro|est|jam|mic|mat|mar|man|pet|kin|king|the|this|jug|dust)$/i;
+  /^(?:is|am|he|so|ho|la|re|de|na|ma|mi|pm|pa|es|ti|da|ne|act|number|song|son|pro|est|jam|mic|mat|mar|man|pet|kin|king|the|this|jug|dust|prove|lame|lament|revel|math|gala|gene|cant|chronic)$/i;
 const ALSO_A_NAME =
-  /^(?:.{1,4}|joshua|esther|isaiah|jeremiah|ezekiel|daniel|hosea|jonah|micah|malachi|matt?hew|james|titus|numbers?|judges?|roman|hebrew)$/i;
+  /^(?:.{1,4}|joshua|esther|isaiah|jeremiah|ezekiel|daniel|hosea|jonah|micah|malachi|matt?hew|james|titus|numbers?|judges?|roman|hebrew|philip|phillip)$/i;
 const SET_APART = /(?:[([;-]|\b(?:see|cf\.?)) *$/i;
 const CUE_BEFORE =
   /\b(?:in|read|reading|from|of|on|at|open|study|studying|(?:turn|turned|turning|me|bibles?|back|come|go|now) to) +$/i;
@@ -31,38 +31,47 @@ function citesUnknownBook(name: string, { before, written, after }: Surroundings
   return (QUOTE_BEFORE.test(before) && CUE_AFTER.test(after)) || QUOTE_AFTER.test(after);
 }
 
+const isCued = (before: string) => SET_APART.test(before) || CUE_BEFORE.test(before);
+const isCapital = (name: string) => /^[A-Z]/.test(name);
+
+function readsAsVerse(
+  { name, numbered }: Mention,
+  exists: boolean,
+  { before, written, after }: Surroundings,
+): boolean {
+  if (numbered) return true;
+  if (EVERYDAY_WORD.test(name)) {
+    const shortened = name.length > 2 || written.includes(`${name}.`);
+    return isCapital(name) && (shortened || isCued(before) || QUOTE_AFTER.test(after));
+  }
+  const mayBeDecimal = ALSO_A_NAME.test(name) && /^\w+ \d+\.\d+$/.test(written);
+  return !mayBeDecimal || isCued(before) || QUOTE_AFTER.test(after) || (exists && isCapital(name));
+}
+
+function readsAsChapter(
+  { name, numbered }: Mention,
+  exists: boolean,
+  { before, written, after }: Surroundings,
+): boolean {
+  if (COUNTED.test(after) || / I$/.test(written) || (!numbered && EVERYDAY_WORD.test(name)))
+    return false;
+  if (/\bch/i.test(written.slice(name.length))) return true;
+  if (numbered || !ALSO_A_NAME.test(name)) return isCapital(name) || exists;
+  // "James II" and "John XXIII" are men.
+  if (!isCapital(name) || /[a-z] [IVXLC]+$/.test(written)) return false;
+  if (!exists) return (isCued(before) && CUE_AFTER.test(after)) || QUOTE_AFTER.test(after);
+  return isCued(before) || CUE_AFTER.test(after) || /(?:^|[\n.!?#]) *$/.test(before);
+}
+
 /** Tells "Mark 3:5" and "in Mark 3" from "Mark 3 years ago", "he is 40" and "see John 10:30 am". */
 export function readsAsReference(
-  { name, numbered, family, book }: Mention,
+  mention: Mention,
   { from }: Entry,
   exists: boolean,
   around: Surroundings,
 ): boolean {
-  const { before, written, after } = around;
-  if (/^ ?(?:[ap]\.m\.|(?:[ap]m|[AP]M|o['’]clock)\b)/.test(after)) return false;
-  if (family.length === 0) return citesUnknownBook(name, around);
-
-  const capital = /^[A-Z]/.test(name);
-  const setApart = SET_APART.test(before);
-  const cued = setApart || CUE_BEFORE.test(before);
-  const everyday = !numbered && EVERYDAY_WORD.test(name);
-  if (from.verse !== undefined) {
-    if (!everyday)
-      return capital || numbered || /\d ?: ?\d|v/.test(written) || !ALSO_A_NAME.test(name);
-    return (
-      capital &&
-      (cued || name.length > 2 || written.includes(`${name}.`) || QUOTE_AFTER.test(after))
-    );
-  }
-
-  if (!book || everyday || COUNTED.test(after) || / [Ii]$/.test(written)) return false;
-  if (/\bch/i.test(written.slice(name.length))) return true;
-  // "James II" and "John XXIII" are men.
-  if (from.chapter !== undefined && /[a-z] [IVXLC]+$/.test(written) && ALSO_A_NAME.test(name))
-    return false;
-  if (numbered || !ALSO_A_NAME.test(name)) return capital || exists;
-  if (!capital) return false;
-  return exists
-    ? cued || CUE_AFTER.test(after)
-    : (cued && CUE_AFTER.test(after)) || QUOTE_AFTER.test(after);
+  if (/^ ?(?:[ap]\.m\.|(?:[ap]m|[AP]M|o['’]clock)\b)/.test(around.after)) return false;
+  if (mention.family.length === 0) return citesUnknownBook(mention.name, around);
+  if (from.verse !== undefined) return readsAsVerse(mention, exists, around);
+  return mention.book !== undefined && readsAsChapter(mention, exists, around);
 }

@@ -10,7 +10,7 @@ export interface Mention extends TextRange {
   book: Book | undefined;
 }
 
-const ORDINAL = String.raw`(?:(1st|2nd|3rd|4th|[23]d(?= )|[1-4])(\.?) {0,2}|(i{1,3}|first|second|third)(?:(\.) ?| {1,2}))`;
+const ORDINAL = String.raw`(?:(1st|2nd|3rd|4th|[23]d(?= )|[1-4])(\.?) {0,2}|(i{1,3}|first|second|third)(?:(\.) ?| {1,2}|(?=cor|th[es]|tim|pet|john|jn|sam|ki|kg|chr)))`;
 const NAME = String.raw`(?:(?:st|saint)\.? )?(songs? of (?:songs?|sol[a-z]*)|s\.? of s(?:ol)?|acts of the apostles|[a-z]{2,16})`;
 const NUMBER_AHEAD = String.raw`(?= {0,3}\d|\b,? {0,3}(?:ch[a-z]{0,6}|v[a-z]{0,5})\.? {0,2}(?:\d|[ivxlc]{1,8}\b)|(?: {1,3}|\b)[ivxlc]{1,8}\b| (?:ch|v)[a-z]{0,6}\.? ?\d)`;
 const IN_PROSE = new RegExp(String.raw`\b${ORDINAL}?${NAME}\.?${NUMBER_AHEAD}`, 'gi');
@@ -25,15 +25,21 @@ const NUMBERING_WORD =
 function belongsElsewhere(text: string, start: number, dotted: boolean, previous?: Mention) {
   const before = text.slice(Math.max(0, start - 6), start);
   if (/\d(?::|[.-])$/.test(before)) return true;
-  if (previous?.book && start - previous.end <= 1) return true;
+  if (previous?.book && previous.name.length > 3 && start - previous.end <= 1) return true;
   return dotted && /(?:^|\n)[ #>]*$/.test(before);
 }
+
+/** "1 Ch 16:11" and "Lv 19:18" name books, where "ch. 16" and "Isa. lv. 1" do not. */
+const isBookAfterAll = (written: string, start: number, previous?: Mention) =>
+  /^Lv/.test(written) ||
+  (start === 0 && /^lv/i.test(written)) ||
+  (/^(?:[12]|ii?) ?ch\.?$/i.test(written) && start - (previous?.end ?? -Infinity) > 1);
 
 export function findMentions(text: string, typed: boolean): Mention[] {
   const mentions: Mention[] = [];
   for (const match of text.matchAll(typed ? TYPED : IN_PROSE)) {
     const [whole, digits, digitsDot, word, wordDot, name = ''] = match;
-    if (NUMBERING_WORD.test(name)) continue;
+    if (NUMBERING_WORD.test(name) && !isBookAfterAll(whole, match.index, mentions.at(-1))) continue;
     const family = booksCalled(name);
     const written = digits ?? word ?? '';
     const dotted = !typed && Boolean(digitsDot ?? wordDot);

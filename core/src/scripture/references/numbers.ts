@@ -21,11 +21,11 @@ const sticky = (source: string) => new RegExp(source.replaceAll('_', ' {0,3}'), 
 const CHAPTER_WORD = String.raw`ch(?:ap(?:ter)?|pt?)?s?\.?`;
 const VERSE_WORD = String.raw`v(?:er(?:se)?s?|ss?|v)?\.?`;
 // "5a" is part of verse 5; "3rd", "40%" and "5,000" are not places.
-const NUMBER = String.raw`(\d{1,6})(?:[a-d]{1,2}\b|(?=ff?\b|to ?\d)|(?![\da-z%]|,000))`;
+const NUMBER = String.raw`(\d{1,6})(?:[a-d]{1,2}\b| [a-d](?=$|[,;)-])|(?=ff?\b|to ?\d)|(?![\da-z%]|,000))`;
 const ROMAN = String.raw`(?=[ivxlc])(c?(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3}))\b`;
 
 const CHAPTER_AND_VERSE = sticky(
-  String.raw`(?:,?_${CHAPTER_WORD})?_(?:(\d{1,6})(?:_(?:[:.,;]|and)?_${VERSE_WORD}|_[:.])|${ROMAN}(?:\.?,?_${VERSE_WORD}|\.,|[.:, ]))_${NUMBER}`,
+  String.raw`(?:,?_${CHAPTER_WORD})?_(?:(\d{1,6})(?:_(?:[:.,]|and)?_${VERSE_WORD}|_[:.])|${ROMAN}(?:\.?,?_${VERSE_WORD}|\.,|[.:, ]))_${NUMBER}`,
 );
 const SPACED = sticky(String.raw`_(\d{1,6})() ${NUMBER}(?!:)`);
 const CHAPTER = sticky(

@@ -11,7 +11,11 @@ export type ParsedReference =
 
 const MAX_CHARACTERS = 2000;
 const HOW_TO = 'Give a book, chapter and verse, such as John 3:16';
-const VERSION_LABEL = new RegExp(String.raw`(\d|\b)${VERSION}(?![a-z]|\.? ?\d+(?:[:.]|$))`, 'gi');
+const VERSION_LABEL = new RegExp(
+  String.raw`(?: ?- ?)?(\d|\b)${VERSION}(?![a-z]|\.? ?\d+\b(?! ?[a-z]{2}))`,
+  'gi',
+);
+const FULL_TITLE = /\b(?:gospel|book|epistle|letter) (?:of|according to|to) (?:the )?|^ ?the /gi;
 const BETWEEN_REFERENCES = /^(?:[\s.,;:&+/|()[\]"“”-]|\band\b)*$/i;
 
 function readPlaces(book: Book, text: string): Resolved {
@@ -37,6 +41,7 @@ export function parseReference(typed: string): ParsedReference {
   const text = plainText(typed.normalize('NFKC'))
     .replace(/\s+/g, ' ')
     .replace(VERSION_LABEL, '$1')
+    .replace(FULL_TITLE, '')
     .trim();
   const [first, ...others] = findMentions(text, true);
   if (!first || !BETWEEN_REFERENCES.test(text.slice(0, first.start))) {
