@@ -33,6 +33,8 @@ export const messageSchema = z.object({
   requestId: idSchema,
   role: z.enum(ROLES),
   content: z.string(),
+  /** A finished sermon reply without the sections that it wrote. */
+  summary: z.string().nullish(),
   status: z.enum(MESSAGE_STATUSES),
   error: errorSchema.nullable(),
   undo: z.enum(UNDO_STATES).nullable(),
