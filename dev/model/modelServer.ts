@@ -41,10 +41,14 @@ function refuse(response: ServerResponse, status: number, message: string, heade
 
 async function answer(model: SampleModel, request: IncomingMessage, response: ServerResponse) {
   if (request.method !== 'POST' || request.url !== '/v1/chat/completions') {
-    return refuse(response, 404, 'Use POST /v1/chat/completions.');
+    refuse(response, 404, 'Use POST /v1/chat/completions.');
+    return;
   }
   const body = requestSchema.safeParse(await json(request).catch(() => null));
-  if (!body.success) return refuse(response, 400, z.prettifyError(body.error));
+  if (!body.success) {
+    refuse(response, 400, z.prettifyError(body.error));
+    return;
+  }
 
   const closed = new AbortController();
   response.on('close', () => response.writableFinished || closed.abort());

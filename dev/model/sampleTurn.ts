@@ -3,7 +3,15 @@ import { capitalised, sketch } from './samplePlan';
 import { answerAbout, versesOf } from './sampleProse';
 import { inTurn } from './stock';
 
-const NO_EDITS = { title: null, minutes: null, remove: [], write: [], order: [] };
+const NO_EDITS = {
+  title: null,
+  bigIdea: null,
+  texts: [],
+  minutes: null,
+  remove: [],
+  write: [],
+  order: [],
+};
 const QUESTION =
   /^(?!(?:can|could|would|will) you\b)(?:.*\?\s*$|(?:is|are|does|why|what|how|thanks?)\b)/is;
 

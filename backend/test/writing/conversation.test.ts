@@ -198,3 +198,33 @@ test('a new outline covers every section that has text, with a note for each poi
     speakerNotes: 'He asked where we were.',
   });
 });
+
+test('a move to another text grounds the rewrite in it, and the outline follows', async () => {
+  const desk = await startWithDraft();
+  desk.model.script(
+    edits({ bigIdea: 'The shepherd stays.', texts: ['Ps 23'], write: [write('s1')] }),
+  );
+  await desk.say('Preach it from the shepherd psalm instead');
+  expect(desk.doc.sermon.passages).toBe('Psalm 23');
+  expect(desk.model.calls[1].prompt).toContain('<passage>\nPsalm 23:1 | ');
+  expect(outlineOf(desk.doc)[0].points).toEqual([
+    { text: 'The shepherd stays.', note: 'Announce the text: Psalm 23.' },
+  ]);
+});
+
+test('a reply may leave out the fields that it has no use for', async () => {
+  const desk = await startWithDraft();
+  desk.model.script({
+    intent: 'change',
+    reply: 'Adding it.',
+    write: [{ key: 'N1', kind: 'Point', heading: '4. Mercy', claim: 'God is kind.', image: null }],
+  });
+  expect((await desk.say('Add a point on mercy')).summary).toContain('Added “Mercy”.');
+  expect(desk.model.calls.map(({ task }) => task)).toEqual(['turn', 'section']);
+});
+
+test('no message on a finished draft asks for advice, and changes nothing', async () => {
+  const desk = await startWithDraft();
+  expect((await desk.say()).draft).toBeNull();
+  expect(desk.model.calls[0].prompt).toContain('would most improve it');
+});

@@ -148,3 +148,13 @@ test('a section too long to revise is refused before any call, and not counted',
   await expect(revising).rejects.toMatchObject({ code: 'too_long', refundable: true });
   expect(desk.model.calls).toEqual([]);
 });
+
+test('notes in a script that costs many tokens stay whole, and so does the passage', async () => {
+  const notes = '主是我的牧者。'.repeat(1400);
+  const desk = await startWithDraft({ sermon: { notes, targetLengthMin: 60 } });
+  for (const call of desk.model.calls) {
+    expect(call.prompt).toContain(notes);
+    expect(call.prompt).toMatch(/Romans 8:39 \| .*our Lord\.\n<\/passage>/);
+    expect(tokensUsed(call)).toBeLessThanOrEqual(32_768);
+  }
+});

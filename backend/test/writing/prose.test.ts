@@ -53,6 +53,11 @@ test.each(TOKENS)('a reference token %s', async (_, written, expected) => {
 test.each([
   ['a verse that does not exist', 'Hear this:\n\n{{John 3:99}}', 'Hear this:\n\nJohn 3:99'],
   ['a misquotation', '“Jesus cried a lot” (John 11:35)', '“Jesus cried a lot” (John 11:35)'],
+  [
+    'a misquotation cited by a token',
+    '“Jesus cried a lot” {{John 11:35}}.',
+    '“Jesus cried a lot” (John 11:35).',
+  ],
 ])('%s is left as written, for the verify marker', async (_, written, expected) => {
   const text = await createQuoter().expand(written);
   expect(text).toBe(expected);
@@ -118,4 +123,9 @@ test('JSON that stops short is never completed', async () => {
   await expect(answerFrom(['{"answer": "Yes, and'])).rejects.toMatchObject({
     code: 'invalid_answer',
   });
+});
+
+test('a reply that never ends is cut off', async () => {
+  const endless = ['{"answer": "', ...Array(1000).fill('Again and again. '.repeat(500))];
+  await expect(answerFrom(endless)).rejects.toMatchObject({ code: 'cut_off' });
 });

@@ -7,7 +7,8 @@ const FAILURES = {
   filtered: "The AI provider's filter blocked this reply, so nothing was changed. Try other words.",
   refused: 'The assistant declined this request, so nothing was changed. Try other words.',
   timeout: 'The assistant took too long — try again.',
-  too_long: 'This text is too long for the assistant to work on at once. Split it into sections.',
+  too_long:
+    'That is more text than the assistant can work on at once. Try shorter sections or notes.',
   provider_busy: 'The AI provider is busy — try again in a moment.',
   provider_unavailable: "The AI provider couldn't be reached — try again.",
 };

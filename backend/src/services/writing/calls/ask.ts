@@ -5,7 +5,11 @@ import type { WritingSettings } from '../settings';
 import { WritingError, type WritingErrorCode } from '../writingError';
 import { createDeadlines } from './deadlines';
 import { createReplyReader, type ReplySoFar } from './replyReader';
+import { replySchema } from './replySchema';
 import { createThrottle } from './throttle';
+
+/** A reply beyond this is from a server that ignores the token limit, and counts as cut off. */
+const MAX_CHARACTERS_A_TOKEN = 8;
 
 interface Question<Reply> {
   /** Built when the call is sent, so that it holds whatever was finished while it waited. */
@@ -38,19 +42,19 @@ export function createAsk(
   async function receive(question: Question<unknown>, problem?: string) {
     const prompt = question.prompt();
     const composed = composePrompt(prompt, settings.contextTokens, problem);
-    const reply = { name: prompt.task, schema: z.toJSONSchema(question.reply) };
-    // Strict servers refuse keywords that they do not know.
-    delete reply.schema.$schema;
+    const reply = { name: prompt.task, schema: replySchema(question.reply) };
     const reader = createReplyReader();
     const deadline = startDeadline();
     const callSignal = AbortSignal.any([signal, deadline.signal]);
     let finish: FinishReason | undefined;
+    let characters = 0;
     try {
       for await (const event of model.stream({ ...composed, reply, signal: callSignal })) {
         callSignal.throwIfAborted();
         deadline.heard();
         if (event.type === 'finish') finish ??= event.reason;
         if (event.type !== 'text') continue;
+        if ((characters += event.text.length) > composed.maxTokens * MAX_CHARACTERS_A_TOKEN) break;
         const soFar = reader.add(event.text);
         await question.preview?.(soFar);
       }

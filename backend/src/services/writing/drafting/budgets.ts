@@ -32,13 +32,13 @@ export const usualWords = (kind: SectionKind, minutes: number) =>
 export const fewestSections = (words: number) => Math.ceil(words / MAX_SECTION_WORDS);
 
 /** Shares words out by weight. What a full section cannot take goes to the others. */
-export function divideWords(words: number, weights: number[]): number[] {
+export function divideWords(words: number, weights: number[], most = MAX_SECTION_WORDS): number[] {
   const budgets = weights.map(() => 0);
   let wordsLeft = words;
   let weightLeft = sum(weights);
   for (const [index, weight] of [...weights.entries()].sort((a, b) => b[1] - a[1])) {
     const share = Math.round((wordsLeft * weight) / weightLeft);
-    const budget = Math.min(MAX_SECTION_WORDS, Math.max(MIN_SECTION_WORDS, share));
+    const budget = Math.min(most, Math.max(MIN_SECTION_WORDS, share));
     budgets[index] = budget;
     wordsLeft -= budget;
     weightLeft -= weight;

@@ -49,11 +49,13 @@ export function describeChanges(before: Draft, after: Plan): string | null {
   );
 
   const changes = Object.entries({
-    Rewrote: rewritten,
+    Rewrote: rewritten.filter(({ kind }) => kind !== 'title'),
     Added: after.sections.filter(({ id }) => !was.has(id)),
     Removed: before.sections.filter((section) => !stays(section)),
     Moved: stayed.filter(({ id }, index) => oldOrder[index]?.id !== id),
   }).flatMap(([verb, sections]) => (sections.length > 0 ? [`${verb} ${named(sections)}.`] : []));
+  const title = rewritten.find(({ kind }) => kind === 'title');
+  if (title) changes.push(`Changed the title to “${title.body}”.`);
   if (after.targetLengthMin !== before.targetLengthMin) {
     changes.push(`Set the length to ${after.targetLengthMin} minutes.`);
   }

@@ -1,37 +1,49 @@
 import type { SermonDoc } from '@tertius/core/schemas';
+import { formatReferences } from '@tertius/core/scripture';
 import { countWords } from '@tertius/core/text';
 import { nanoid } from 'nanoid';
 import { z } from 'zod';
 import { line, prose, titleLine, titleOutline } from '../replies';
+import { resolve } from '../scripture/grounding';
 import { MAX_SECTION_WORDS, MIN_SECTION_WORDS, usualWords } from './budgets';
-import { isOpen, keyedSections, sketchReply, type Plan, type PlannedSection } from './plan';
+import {
+  isOpen,
+  keyedSections,
+  MAX_REFERENCES,
+  sketchReply,
+  type Plan,
+  type PlannedSection,
+} from './plan';
 import { resize } from './resize';
 
 const SIZES = { same: 1, shorter: 0.6, longer: 1.5 };
 
 const key = line(16).toLowerCase();
 
+const writeReply = z.object({
+  key,
+  direction: line().catch(''),
+  size: z.enum(['same', 'shorter', 'longer']).catch('same'),
+  ...sketchReply.shape,
+});
+
 export const editsReply = z.object({
   intent: z.enum(['answer', 'change']),
   reply: prose,
-  title: titleLine.nullable(),
+  title: titleLine.nullable().catch(null),
+  bigIdea: line().nullable().catch(null),
+  texts: z.array(line()).catch([]),
   minutes: z
     .number()
     .nullable()
+    .default(null)
     .overwrite((minutes) => minutes || null),
-  remove: z.array(key),
-  write: z.array(
-    z.object({
-      key,
-      direction: line(),
-      size: z.enum(['same', 'shorter', 'longer']),
-      ...sketchReply.shape,
-    }),
-  ),
-  order: z.array(key),
+  remove: z.array(key).default([]),
+  write: z.array(writeReply).default([]),
+  order: z.array(key).default([]),
 });
-type Edits = z.infer<typeof editsReply>;
-type Write = Edits['write'][number];
+export type Edits = z.infer<typeof editsReply>;
+type Write = z.infer<typeof writeReply>;
 
 /** A key with two edits. Those to a fixed section do not count, since all of them are ignored. */
 export function repeatedKey(doc: SermonDoc, { write }: Edits): string | undefined {
@@ -43,7 +55,8 @@ export function repeatedKey(doc: SermonDoc, { write }: Edits): string | undefine
 }
 
 function withWork(section: PlannedSection, edit: Write, minutes: number): PlannedSection {
-  const { heading, size, direction, claim, verses, image, handover } = edit;
+  const { heading, size, claim, verses, image, handover } = edit;
+  const direction = edit.direction || 'As the preacher asks.';
   const now = countWords(section.body) || usualWords(section.kind, minutes);
   const wanted = Math.max(now * SIZES[size], Math.min(now, MIN_SECTION_WORDS));
   const words = Math.round(Math.min(wanted, Math.max(now * 1.2, MAX_SECTION_WORDS)));
@@ -54,17 +67,11 @@ function withWork(section: PlannedSection, edit: Write, minutes: number): Planne
   };
 }
 
-function retitled(
-  section: PlannedSection,
-  title: string | null,
-  passages: string | null,
-): PlannedSection {
-  if (section.kind !== 'title' || section.fixed || !title || title === section.body) return section;
-  return {
-    ...section,
-    body: title,
-    outline: titleOutline(title, section.outline?.keyPoints[0] ?? '', passages),
-  };
+function retitled(section: PlannedSection, edits: Edits, passages: string | null): PlannedSection {
+  const body = (!section.fixed && edits.title) || section.body;
+  if (body === section.body && !edits.bigIdea) return section;
+  const bigIdea = edits.bigIdea || (section.outline?.keyPoints[0] ?? '');
+  return { ...section, body, outline: titleOutline(body, bigIdea, passages) };
 }
 
 /** The listed sections trade places among themselves, so an order that omits some loses none. */
@@ -80,11 +87,14 @@ function reordered(sections: PlannedSection[], order: string[]): PlannedSection[
 
 /** Turns the model's edits into a plan. Whatever it says, fixed sections keep their text. */
 export function applyEdits(doc: SermonDoc, edits: Edits): Plan {
-  const { targetLengthMin, passages } = doc.sermon;
+  const { targetLengthMin } = doc.sermon;
+  const texts = edits.bigIdea ? resolve(edits.texts).slice(0, MAX_REFERENCES) : [];
+  const passages = texts.length > 0 ? formatReferences(texts) : doc.sermon.passages;
   const current = keyedSections(doc);
 
   const kept = current.flatMap((section) => {
-    if (!isOpen(section)) return [retitled(section, edits.title, passages)];
+    if (section.kind === 'title') return [retitled(section, edits, passages)];
+    if (section.fixed) return [section];
     const edit = edits.write.find((each) => each.key === section.key);
     if (edit) return [withWork(section, edit, targetLengthMin)];
     return edits.remove.includes(section.key) ? [] : [section];

@@ -11,17 +11,21 @@ import { sum } from './budgets';
 
 export const MAX_REFERENCES = 3;
 
-/** What the model says of a section before it is written. */
+/** What the model says of a section before it is written. A missing extra is not worth a retry. */
 export const sketchReply = z.object({
-  kind: z.enum(SECTION_KINDS).exclude(['title']),
+  kind: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(SECTION_KINDS).exclude(['title'])),
   heading: headingLine,
   claim: line(),
   verses: z
     .array(line())
     .overwrite((typed) => resolve(typed).slice(0, MAX_REFERENCES).map(formatReference))
-    .meta({ maxItems: MAX_REFERENCES }),
-  image: line(),
-  handover: line(),
+    .meta({ maxItems: MAX_REFERENCES })
+    .catch([]),
+  image: line().catch(''),
+  handover: line().catch(''),
 });
 
 export const SKETCH_WORDS = 70;

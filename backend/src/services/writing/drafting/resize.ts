@@ -1,6 +1,13 @@
 import { LIMITS } from '@tertius/core/schemas';
 import { countWords } from '@tertius/core/text';
-import { divideWords, fewestSections, isOnLength, sum, WEIGHTS, wordsFor } from './budgets';
+import {
+  divideWords,
+  fewestSections,
+  isOnLength,
+  MAX_SECTION_WORDS,
+  sum,
+  wordsFor,
+} from './budgets';
 import { isOpen, plannedWords, type Plan, type Work } from './plan';
 
 const SAME_MATTER: Omit<Work, 'words'> = {
@@ -16,7 +23,7 @@ function allowedLength(minutes: number): number {
   return Math.min(LIMITS.maxMinutes, Math.max(LIMITS.minMinutes, stepped));
 }
 
-/** Gives a plan a new length, sharing what the fixed text leaves among the other sections. */
+/** Gives a plan a new length, scaling the open sections to what the fixed text leaves. */
 export function resize(plan: Plan, minutes: number): Plan {
   const targetLengthMin = allowedLength(minutes);
   const goal = wordsFor(targetLengthMin);
@@ -26,10 +33,8 @@ export function resize(plan: Plan, minutes: number): Plan {
   const fixedWords = sum(
     plan.sections.map((section) => (isOpen(section) ? 0 : countWords(section.body))),
   );
-  const budgets = divideWords(
-    goal - fixedWords,
-    open.map(({ kind }) => WEIGHTS[kind]),
-  );
+  const sizes = open.map(({ body, work }) => work?.words ?? Math.max(1, countWords(body)));
+  const budgets = divideWords(goal - fixedWords, sizes, Math.max(MAX_SECTION_WORDS, ...sizes));
   const sections = plan.sections.map((section) => {
     const words = budgets[open.indexOf(section)];
     return words ? { ...section, work: { ...(section.work ?? SAME_MATTER), words } } : section;

@@ -1,5 +1,5 @@
-import { LIMITS } from '@tertius/core/schemas';
-import { z } from 'zod';
+import { LIMITS, type SermonDoc } from '@tertius/core/schemas';
+import { estimateMinutes, liveSections, sermonWords } from '@tertius/core/sermon';
 import type { Job } from '../job';
 import {
   conversationBlock,
@@ -13,33 +13,33 @@ import { mainPassages } from '../scripture/grounding';
 import type { SermonInput } from '../types';
 import { usualSections } from './budgets';
 import type { Checkpoint } from './checkpoint';
-import { applyEdits, editsReply, repeatedKey } from './edits';
+import { applyEdits, editsReply, repeatedKey, type Edits } from './edits';
 import { keyedSections, SKETCH_WORDS } from './plan';
 import { sectionsLacking } from './resize';
 
-/** The reply's shape, and the rules that its edits must keep in this sermon. */
-function turnReply({ doc }: SermonInput) {
-  return editsReply.check(
-    z.superRefine((edits, context) => {
-      if (edits.intent === 'answer') return;
-      const repeated = repeatedKey(doc, edits);
-      if (repeated) return context.addIssue(`The key ${repeated} is given twice.`);
-      const plan = applyEdits(doc, edits);
-      const lacking = edits.minutes === null ? 0 : sectionsLacking(plan);
-      if (lacking > 0) context.addIssue(`That length needs at least ${lacking} more new sections.`);
-      if (plan.sections.every(({ kind }) => kind === 'title'))
-        context.addIssue('No section is left.');
-      if (plan.sections.length > LIMITS.sections) {
-        context.addIssue(`A sermon may have at most ${LIMITS.sections} sections.`);
-      }
-    }),
-  );
+/** Enough for a section's key, heading and first words. With less, the model would be guessing. */
+const GLIMPSE_TOKENS = 60;
+
+/** Why the edits cannot be made in this sermon, in words for the model; nothing if they can. */
+function faultIn(doc: SermonDoc, edits: Edits): string | undefined {
+  if (edits.intent === 'answer') return undefined;
+  const repeated = repeatedKey(doc, edits);
+  if (repeated) return `The key ${repeated} is given twice.`;
+  const plan = applyEdits(doc, edits);
+  if (plan.sections.every(({ kind }) => kind === 'title')) return 'No section is left.';
+  if (plan.sections.length > LIMITS.sections)
+    return `A sermon may have at most ${LIMITS.sections} sections.`;
+  const lacking = edits.minutes === null ? 0 : sectionsLacking(plan);
+  return lacking > 0 ? `That length needs at least ${lacking} more new sections.` : undefined;
 }
 
 /** Plans the answer to a message about a sermon that has text. A mere answer has no plan. */
 export async function planTurn(job: Job, input: SermonInput, checkpoint: Checkpoint) {
   const { doc, voice, history, message } = input;
-  const schema = turnReply(input);
+  const schema = editsReply.superRefine((edits, context) => {
+    const fault = faultIn(doc, edits);
+    if (fault) context.addIssue(fault);
+  });
   const part = job.transcript.addPart();
 
   const edits = await checkpoint.plan(schema, async () => {
@@ -47,12 +47,15 @@ export async function planTurn(job: Job, input: SermonInput, checkpoint: Checkpo
     const prompt = {
       briefing: await sermonBriefing(doc.sermon, voice, mainPassages(doc.sermon)),
       material: [
-        draftBlock(sections),
+        { ...draftBlock(sections), minTokens: sections.length * GLIMPSE_TOKENS },
         conversationBlock(history, 1500),
-        ...(await requestBlocks(message ?? '')),
+        ...(await requestBlocks(message || template('review'))),
       ],
       task: 'turn',
-      instructions: template('turn', { minutes: doc.sermon.targetLengthMin }),
+      instructions: template('turn', {
+        minutes: doc.sermon.targetLengthMin,
+        estimate: estimateMinutes(sermonWords(liveSections(doc))),
+      }),
       replyWords:
         ANSWER_WORDS +
         Math.max(sections.length, usualSections(doc.sermon.targetLengthMin)) * SKETCH_WORDS,

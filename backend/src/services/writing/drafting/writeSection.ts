@@ -29,10 +29,10 @@ export function sectionsSoFar({ plan, checkpoint }: Desk): PlannedSection[] {
   });
 }
 
-function guidance({ body }: PlannedSection, work: Work, isRefit: boolean): string {
-  const count = countWords(body);
+function guidance(current: string, work: Work, isRefit: boolean): string {
+  const count = countWords(current);
   if (count === 0) return '';
-  if (!isRefit && (work.direction || work.claim)) return template('rewrite');
+  if (!isRefit && work.direction) return template('rewrite');
   return template(count < work.words ? 'lengthen' : 'shorten', { count });
 }
 
@@ -46,17 +46,18 @@ export async function writeSection(
   const { job, plan, briefing, checkpoint } = desk;
   const { key, kind, heading } = section;
   const earlier = checkpoint.written(key);
+  const current = (earlier ?? section).body;
   const words = wordsToAskFor(work.words, earlier?.yield);
   const own = [
-    await versesBlock('verses', [...resolve(work.verses), ...referencesIn(section.body)]),
-    { tag: 'current', content: await job.quoter.collapse(section.body), whole: true },
+    await versesBlock('verses', [...resolve(work.verses), ...referencesIn(current)]),
+    { tag: 'current', content: await job.quoter.collapse(current), whole: true },
     planBlock('yours', [section]),
   ];
   const instructions = template('section', {
     key,
     kind,
     craft: template(`kinds/${kind}`),
-    work: guidance(section, work, earlier !== undefined),
+    work: guidance(current, work, earlier !== undefined),
     words,
     paragraphs: Math.max(2, Math.round(words / PARAGRAPH_WORDS)),
   });

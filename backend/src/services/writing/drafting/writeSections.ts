@@ -14,14 +14,13 @@ export async function writeSections(desk: Desk): Promise<PlannedSection[]> {
   const tasks = plan.sections.flatMap((section) =>
     section.work ? [{ section, work: section.work, part: transcript.addPart() }] : [],
   );
+  const fitting = transcript.addPart();
 
   function showFinished() {
     const finished = tasks.filter(({ section }) => checkpoint.written(section.key));
-    transcript.together(() => {
-      for (const { section, part } of finished) {
-        part.finish(asShown(section, checkpoint.written(section.key)?.body));
-      }
-    });
+    for (const { section, part } of finished) {
+      part.finish(asShown(section, checkpoint.written(section.key)?.body));
+    }
     if (tasks.length > 0) transcript.setProgress({ written: finished.length, total: tasks.length });
   }
 
@@ -36,16 +35,21 @@ export async function writeSections(desk: Desk): Promise<PlannedSection[]> {
     }),
   );
 
-  // The first text stays in view during a refit, and is replaced in one step.
   for (let round = 0; round < REFIT_ROUNDS; round++) {
-    const refits = sectionsToRefit(plan, sectionsSoFar(desk));
+    const refits = sectionsToRefit(plan, sectionsSoFar(desk)).map(({ key }) => key);
     if (refits.length === 0) break;
+    fitting.show('*Fitting this to the length…*');
     await Promise.all(
-      refits.flatMap((section) =>
-        section.work ? [writeSection(desk, section, section.work)] : [],
-      ),
+      tasks
+        .filter(({ section }) => refits.includes(section.key))
+        .map(({ section, work }) => writeSection(desk, section, work)),
     );
-    showFinished();
   }
+
+  // The first text stays in view during a refit, and is replaced in one step.
+  transcript.together(() => {
+    showFinished();
+    fitting.finish('');
+  });
   return sectionsSoFar(desk);
 }

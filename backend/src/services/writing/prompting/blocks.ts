@@ -6,6 +6,8 @@ export interface Block {
   content: string | Block[];
   /** It is sent in full or the request fails. */
   whole?: boolean;
+  /** It is never cut below this, even if that overruns the budget. */
+  minTokens?: number;
   maxTokens?: number;
 }
 
@@ -60,7 +62,8 @@ export function renderBlocks(blocks: Block[], tokens: number): string {
   const cuttable = sized.filter(({ block }) => !block.whole).sort((a, b) => a.tokens - b.tokens);
   let left = sized.reduce((room, each) => room - (each.block.whole ? each.tokens : 0), tokens);
   cuttable.forEach((each, index) => {
-    each.tokens = Math.min(each.tokens, Math.floor(left / (cuttable.length - index)));
+    const share = Math.floor(left / (cuttable.length - index));
+    each.tokens = Math.min(each.tokens, Math.max(share, each.block.minTokens ?? 0));
     left -= each.tokens;
   });
   return sized

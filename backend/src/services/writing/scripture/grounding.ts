@@ -79,7 +79,7 @@ export async function passageBlocks(references: PassageRef[]): Promise<Block[]> 
       `“${entry.word}” (${entry.reference}): ${entry.language} ${entry.translit}, ${entry.definition}`,
   );
   return [
-    await versesBlock('passage', studied, 5000),
+    { ...(await versesBlock('passage', studied, 5000)), minTokens: 600 },
     await versesBlock('context', around.flat(), 800),
     { tag: 'lexicon', content: entries.join('\n'), maxTokens: 700 },
     {

@@ -10,6 +10,7 @@ const TOKEN =
 const QUOTATION = /^> “.+” \(([^()\n]+)\)$/gm;
 /** The end of a text that is still arriving, for as long as more text could change how it reads. */
 const UNSETTLED = /[\s>"“*]{1,8}$|[\s>"“*]{0,8}\{(?:\{[^{}\n]{0,80}(?:\}(?:\}[^\n]{0,32})?)?)?$/;
+const LONGEST_UNSETTLED = 140;
 
 export type Quoter = ReturnType<typeof createQuoter>;
 
@@ -27,7 +28,16 @@ async function blockQuotes(typed: string): Promise<string | null> {
 
 /** In "as we read in {{John 3:16}}" or "{{John 3:16}} tells us", the token is only a citation. */
 function standsInSentence(before: string, after: string): boolean {
-  return /(?:[\p{L}(]) ?$/u.test(before) || /^ \p{Ll}/u.test(after);
+  return /[\p{L}(] ?$/u.test(before) || /^ \p{Ll}/u.test(after);
+}
+
+function settled(text: string): string {
+  let end = text.length;
+  for (;;) {
+    const tail = UNSETTLED.exec(text.slice(Math.max(0, end - LONGEST_UNSETTLED), end));
+    if (!tail) return text.slice(0, end);
+    end -= tail[0].length;
+  }
 }
 
 /** Trades the model's {{John 3:16}} tokens for the bundled text, so that no verse is from memory. */
@@ -47,11 +57,12 @@ export function createQuoter() {
       .replace(TOKEN, (match: string, typed: string, at: number) => {
         const end = at + match.length;
         const quote = quotes.get(typed);
+        const before = text.slice(Math.max(0, at - 2), at);
+        // After the model's own quotation it is that quotation's citation, which gets it checked.
+        if (/^["”] \{/.test(before + match)) return match.replace('{{', '(').replace('}}', ')');
+        if (quote && !standsInSentence(before, text.slice(end, end + 2))) return `\n\n${quote}\n\n`;
         // A reference that does not exist stays in sight, where the quotation check marks it.
-        return quote &&
-          !standsInSentence(text.slice(Math.max(0, at - 2), at), text.slice(end, end + 2))
-          ? `\n\n${quote}\n\n`
-          : match.replace(/[{}]/g, '');
+        return match.replace(/[{}]/g, '');
       })
       .replace(/\s{2,}/g, (space) => (/\n\s*\n/.test(space) ? '\n\n' : space))
       .trim();
@@ -61,12 +72,7 @@ export function createQuoter() {
     expand,
 
     /** The start of what `expand` will give for the finished text. */
-    preview(written = ''): Promise<string> {
-      let settled = written;
-      for (let cut; (cut = UNSETTLED.exec(settled.slice(-140)));)
-        settled = settled.slice(0, -cut[0].length);
-      return expand(settled);
-    },
+    preview: (written = '') => expand(settled(written)),
 
     /** Turns exact quotations back into tokens, for text that the model is to write out again. */
     async collapse(text: string): Promise<string> {
