@@ -1,7 +1,7 @@
 import { outlineOf, type OutlineEntry } from '../outline';
 import { BULLET } from '../prose';
 import type { ExportContent, PassageRef, SermonDoc } from '../schemas';
-import { findReferences } from '../scripture';
+import { passagesOf } from '../scripture';
 import { liveSections } from '../sermon';
 import { formatDetails } from './details';
 import { asLines, toParagraphs, VERIFY_MARKER } from './paragraphs';
@@ -63,7 +63,7 @@ export async function buildDocument(
   if (content === 'both') pieces.push(['outlineTitle', WORDING.outline]);
   if (content !== 'full') pieces.push(...outlineOf(doc).flatMap(outlineEntry));
 
-  const passages = findReferences(doc.sermon.passages ?? '').flatMap((found) => found.references);
+  const passages = passagesOf(doc.sermon.passages);
   const paragraphs = (await Promise.all(pieces.map((piece) => typeset(piece, passages)))).flat();
   if (paragraphs.some(({ runs }) => runs.includes(VERIFY_MARKER))) {
     paragraphs.push({

@@ -37,7 +37,7 @@ function opensWithTitle([first, ...rest]: Part[]): boolean {
 function evidentPassages(lines: string[]): string | null {
   for (const line of lines.filter((each) => isShort(each) || /^[“"]/.test(each))) {
     // A line that is only a reference may be spelled in ways that would be doubtful in a sentence.
-    const alone = /\d/.test(line) ? parseReference(line.replace(/^([^,]*[A-Za-z]),/, '$1')) : null;
+    const alone = /\d/.test(line) ? parseReference(line) : null;
     const references = alone?.ok
       ? alone.references
       : findReferences(line).flatMap((found) => found.references);

@@ -43,6 +43,8 @@ function isHardWrapped(lines: string[]): boolean {
 /** Turns typed text or a Markdown file into a manuscript: a body's light Markdown. */
 export function readText(text: string): string {
   const trimmed = cleanText(text)
+    // Text copied from a web page has no-break spaces, which would stop its lines from wrapping.
+    .replaceAll('\u00A0', ' ')
     .split('\n')
     .map((line) => line.trimEnd())
     .join('\n');

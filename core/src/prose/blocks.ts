@@ -8,10 +8,10 @@ export interface SourceBlock {
   end: number;
 }
 
-const HEADING = /^ {0,3}(#{1,6})[ \t]+/;
+const HEADING = /^ {0,3}(#{1,6})\s+/;
 // ">50% of us" is a sentence, so the mark needs a space or a quotation mark after it.
-const QUOTE = /^ {0,3}>(?:[ \t]+|$|(?=["“‘*_]))/;
-const ITEM = /^([ \t]*)(?:[-*•]|(\d{1,3}[.)]))[ \t]+/;
+const QUOTE = /^ {0,3}>(?:\s+|$|(?=["“‘*_]))/;
+const ITEM = /^([ \t]*)(?:[-*•]|(\d{1,3}[.)]))\s+/;
 const DIVIDER = /^[-* \t]+$/;
 const DEEPEST_ITEM = 2;
 

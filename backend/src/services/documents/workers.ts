@@ -8,7 +8,6 @@ export type DocumentWorkers = ReturnType<typeof createDocumentWorkers>;
 
 const MOST_WAITING = 100;
 const TASK_TIME_LIMIT_MS = 60_000;
-const IDLE_MS = 60 * 60_000;
 
 /** Threads that read and write documents, so that no one's stream waits on a typesetter. */
 export function createDocumentWorkers() {
@@ -17,7 +16,8 @@ export function createDocumentWorkers() {
     minThreads: 0,
     // Each thread holds its own fonts and Bible, and one core is left to the requests.
     maxThreads: availableParallelism() > 2 ? 2 : 1,
-    idleTimeout: IDLE_MS,
+    // A thread takes seconds to start, so once it is needed it stays.
+    idleTimeout: Infinity,
     resourceLimits: { maxOldGenerationSizeMb: 512 },
   });
 

@@ -2,8 +2,7 @@ import { textOf } from '@tertius/core/prose';
 import { COLOURS, FOOTER_SIZE, MARGIN, RULE_GAP, TYPOGRAPHY, type Typography } from '../typography';
 import { breakLines, widthOf, type Line } from './lines';
 import type { Row } from './pages';
-import { rulerFor } from './ruler';
-import { isRightToLeft } from './stretches';
+import { createRuler } from './ruler';
 
 type Pdf = PDFKit.PDFDocument;
 
@@ -24,15 +23,15 @@ function drawLine(pdf: Pdf, line: Line, type: Typography, left: number, top: num
       .text(stretch.text, x, baseline, {
         lineBreak: false,
         baseline: 'alphabetic',
-        // Given features, PDFKit shapes the phrase whole, so its words also run right to left.
-        features: isRightToLeft(stretch) ? [] : undefined,
+        // Given features, PDFKit shapes the text whole, so Hebrew words also run right to left.
+        features: [],
       });
     x += stretch.width;
   }
 }
 
 function drawEndingAt(pdf: Pdf, text: string, type: Typography, right: number, top: number) {
-  const [line = []] = breakLines(rulerFor(pdf), [{ text }], type, Infinity);
+  const [line = []] = breakLines(createRuler(), [{ text }], type, Infinity);
   drawLine(pdf, line, type, right - widthOf(line), top);
 }
 
@@ -60,7 +59,7 @@ export function drawFooter(pdf: Pdf, title: string, pageNumber: string) {
   const top = pdf.page.height - MARGIN + RULE_GAP + MARKER_GAP;
   const right = pdf.page.width - MARGIN;
   const [line = []] = breakLines(
-    rulerFor(pdf),
+    createRuler(),
     [{ text: title }],
     FOOTER,
     right - MARGIN - PAGE_NUMBER_ROOM,

@@ -14,13 +14,12 @@ const LONGEST_WORD = 200;
 export const widthOf = (line: Line) => line.reduce((sum, { width }) => sum + width, 0);
 
 /** The parts of a paragraph between the places where a line may end. */
-function toWords(stretches: Stretch[]): Stretch[][] {
-  const breaks = new LineBreaker(textOf(stretches));
-  const words = Array.from(breaks, ({ position, substring }) => ({
-    start: position - substring.length,
-    end: position,
-    parts: new Array<Stretch>(),
-  }));
+function toWords(stretches: Stretch[]): Piece[][] {
+  const breaker = new LineBreaker(textOf(stretches));
+  const words: { start: number; end: number; parts: Piece[] }[] = [];
+  for (let next = breaker.nextBreak(); next; next = breaker.nextBreak()) {
+    words.push({ start: words.at(-1)?.end ?? 0, end: next.position, parts: [] });
+  }
   for (const { span, range } of splitSpans(stretches, words)) range?.parts.push(span);
   return words.map(({ parts }) => parts);
 }
@@ -42,6 +41,11 @@ export function breakLines(ruler: Ruler, runs: Run[], type: Typography, room: nu
   });
 
   function endLine() {
+    const last = line.at(-1);
+    if (last?.text.endsWith(' ')) {
+      last.text = last.text.slice(0, -1);
+      last.width -= measure(last, ' ').width;
+    }
     lines.push(inVisualOrder(line));
     line = [];
   }
@@ -59,6 +63,16 @@ export function breakLines(ruler: Ruler, runs: Run[], type: Typography, room: nu
     }
   }
 
+  function placeByLetter(part: Piece) {
+    let previous = '';
+    for (const letter of part.text.replace('\n', '').match(LETTERS) ?? []) {
+      // Measured beside its neighbour, so that their kerning counts.
+      const width = measure(part, previous + letter).width - measure(part, previous).width;
+      place([{ ...part, text: letter, width }]);
+      previous = letter;
+    }
+  }
+
   for (const parts of toWords(toStretches(runs, type))) {
     const word = parts.some(({ text }) => text.length > LONGEST_WORD)
       ? null
@@ -66,10 +80,7 @@ export function breakLines(ruler: Ruler, runs: Run[], type: Typography, room: nu
     if (word && widthOf(word) <= room) {
       place(word);
     } else {
-      for (const part of parts) {
-        const letters = part.text.replace('\n', '').match(LETTERS) ?? [];
-        for (const letter of letters) place([measure(part, letter)]);
-      }
+      parts.forEach(placeByLetter);
     }
     if (parts.at(-1)?.text.endsWith('\n')) endLine();
   }

@@ -1,42 +1,48 @@
-import type { Font, Glyph } from 'fontkit';
+import type { Font, Glyph, GlyphPosition } from 'fontkit';
 
-const PLAIN_ENGLISH = /^[ -~‘’“”–—…]+$/;
+const PLAIN_ENGLISH = /^[ -~‘’“”–—…]*$/;
+/** Enough to hold the longest ligature and the letter that it is kerned against. */
+const LIGATURE_CONTEXT = 4;
 
 /**
- * The same font, quicker at English. Shaping each word in full was most of an export's time, and
- * all that it does to plain letters is kern neighbours. So each pair is shaped once, and only a
- * word with a ligature, an accent or another script takes the long way.
+ * The same font, quicker at English. Shaping every word in full is most of the cost of a PDF, yet
+ * how a plain letter is set depends only on the one after it. So each pair is shaped once.
  */
 export function withQuickLayout(font: Font): Font {
-  const pairs = new Map<number, { glyph: Glyph; xAdvance: number } | null>();
+  const shaped = new Map<number | string, { glyph: Glyph; xAdvance: number }>();
 
-  /** How the first letter of a pair is set, or null if the two become one. */
-  function shapePair(pair: string) {
-    const { glyphs, positions } = font.layout(pair);
+  function shapeFirst(key: number | string, letters: string) {
+    const { glyphs, positions } = font.layout(letters);
     const [[glyph], [position]] = [glyphs, positions];
-    return glyph && position && glyphs.length === pair.length
-      ? { glyph, xAdvance: position.xAdvance }
-      : null;
+    if (!glyph?.codePoints.length || !position)
+      throw new Error('A font gave no glyph for a letter.');
+    const first = { glyph, xAdvance: position.xAdvance };
+    shaped.set(key, first);
+    return first;
   }
 
-  function layout(text: string, features?: string[]) {
-    if (!PLAIN_ENGLISH.test(text)) return font.layout(text, features);
-    const glyphs = [];
-    const positions = [];
-    for (let index = 0; index < text.length; index++) {
-      const key = text.charCodeAt(index) * 0x10000 + (text.codePointAt(index + 1) ?? 0);
-      if (!pairs.has(key)) pairs.set(key, shapePair(text.slice(index, index + 2)));
-      const letter = pairs.get(key);
-      if (!letter) return font.layout(text, features);
-      glyphs.push(letter.glyph);
-      positions.push({ xAdvance: letter.xAdvance, yAdvance: 0, xOffset: 0, yOffset: 0 });
+  function letterAt(text: string, index: number) {
+    // Words are measured one at a time, so a space is not kerned against the next word.
+    const length = text[index] === ' ' || index === text.length - 1 ? 1 : 2;
+    const key = text.charCodeAt(index) * 0x10000 + (length === 2 ? text.charCodeAt(index + 1) : 0);
+    const letter = shaped.get(key) ?? shapeFirst(key, text.slice(index, index + length));
+    if (letter.glyph.codePoints.length === 1) return letter;
+    const context = text.slice(index, index + LIGATURE_CONTEXT);
+    return shaped.get(context) ?? shapeFirst(context, context);
+  }
+
+  function layout(text: string) {
+    if (!PLAIN_ENGLISH.test(text)) return font.layout(text);
+    const glyphs: Glyph[] = [];
+    const positions: GlyphPosition[] = [];
+    for (let index = 0; index < text.length;) {
+      const { glyph, xAdvance } = letterAt(text, index);
+      glyphs.push(glyph);
+      positions.push({ xAdvance, yAdvance: 0, xOffset: 0, yOffset: 0 });
+      index += glyph.codePoints.length;
     }
-    const advanceWidth = positions.reduce((sum, { xAdvance }) => sum + xAdvance, 0);
-    return { glyphs, positions, advanceWidth };
+    return { glyphs, positions };
   }
 
-  // PDFKit rescales the positions of a font with other units, and the sum would not follow.
-  return font.unitsPerEm === 1000
-    ? (Object.create(font, { layout: { value: layout } }) as Font)
-    : font;
+  return Object.create(font, { layout: { value: layout } }) as Font;
 }

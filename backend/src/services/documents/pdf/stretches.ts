@@ -25,7 +25,7 @@ const HEBREW = /\p{sc=Hebrew}/u;
 // Soft hyphens, direction marks and the like. The joiner stays because it builds emoji.
 const INVISIBLE = /(?!\u200D)\p{Default_Ignorable_Code_Point}/gu;
 
-export const isRightToLeft = ({ level }: Piece) => level % 2 === 1;
+const isRightToLeft = ({ level }: Piece) => level % 2 === 1;
 
 /** Whether two neighbours can be drawn as one. Only the Hebrew font reverses its own text. */
 export const canJoin = (a: Piece, b: Piece) =>

@@ -7,7 +7,7 @@ import { FOOTER_TITLE_LENGTH, MARGIN, PAPER } from '../typography';
 import { drawFooter, drawRow } from './draw';
 import { MISSING_CHARACTER } from './fonts';
 import { paginate, toRows } from './pages';
-import { rulerFor } from './ruler';
+import { createRuler } from './ruler';
 
 export function writePdf({ title, paragraphs }: SermonDocument, paper: Paper): Promise<Buffer> {
   const { width, height } = PAPER[paper];
@@ -19,7 +19,7 @@ export function writePdf({ title, paragraphs }: SermonDocument, paper: Paper): P
     info: { Title: title, Creator: 'Tertius' },
   });
 
-  const ruler = rulerFor(pdf);
+  const ruler = createRuler();
   const room = width - 2 * MARGIN;
   const rows = toRows(ruler, paragraphs, room);
   if (rows.some(({ line }) => line.some(({ text }) => text.includes(MISSING_CHARACTER)))) {
