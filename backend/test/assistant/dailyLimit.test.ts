@@ -68,11 +68,10 @@ test.each([
 test('changing time zone grants nothing, east or west', async () => {
   const preacher = await preacherAtTheLimit('Europe/London', '2027-03-01T12:00:00Z');
   const moveTo = (timeZone) =>
-    server.call('POST', '/auth/login', {
-      email: preacher.email,
-      password: preacher.password,
+    server.deps.db.$client.query('update users set time_zone = $1 where id = $2', [
       timeZone,
-    });
+      preacher.user.id,
+    ]);
 
   await moveTo('Pacific/Kiritimati');
   expect((await preacher.ask('passage', QUESTION)).status).toBe(429);

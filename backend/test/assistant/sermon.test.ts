@@ -1,11 +1,10 @@
 import { MESSAGES } from '@tertius/core/schemas';
 import { describe, expect, test } from 'vitest';
 import { newPreacher } from './preacher';
-import { eventually, startAssistant } from './setup';
+import { eventually, HOPEFUL, startAssistant } from './setup';
 
 const { model, server, hold } = await startAssistant();
 const bodies = ({ sections }) => sections.map(({ body }) => body);
-const HOPEFUL = 'make it more hopeful';
 
 describe('a first draft', () => {
   test('streams as prose, is saved with its outline, and makes the sermon ready', async () => {

@@ -1,9 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { newPreacher } from './preacher';
-import { eventually, startAssistant } from './setup';
+import { eventually, HOPEFUL, startAssistant } from './setup';
 
 const { model, server, hold } = await startAssistant();
-const HOPEFUL = 'make it more hopeful';
 
 const wording = ({ sermon, sections, outline }) => ({
   target: sermon.targetLengthMin,

@@ -17,6 +17,8 @@ export async function startServerProcess(settings: Record<string, string>) {
   };
   const child = spawn(process.execPath, ['--import', 'tsx', MAIN], {
     env: { ...process.env, ...env, ...settings },
+    // Away from the root, so that a developer's .env is not read.
+    cwd: import.meta.dirname,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

@@ -31,7 +31,7 @@ export function Chat({ inputLabel, placeholder, starters, children, ...thread }:
         <Thread {...thread}>
           {!conversation.busy && children}
           {!conversation.busy && fresh && starters.length > 0 && (
-            <Starters starters={starters} onPick={pick} />
+            <Starters starters={starters} compact={conversation.turns.length > 0} onPick={pick} />
           )}
         </Thread>
       )}

@@ -1,7 +1,7 @@
 import { LIMITS } from '@tertius/core/schemas';
 import { countCharacters } from '@tertius/core/text';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { Ref } from 'react';
+import { useEffect, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Column, IconButton, Tappable, Text, TextArea } from '@/components/ui';
@@ -10,6 +10,7 @@ import { classNames } from '@/lib/classNames';
 import { isSendKey } from '@/lib/isSendKey';
 import { AssistantNotice } from './AssistantNotice';
 
+const DOUBLE_TAP_MS = 300;
 const COUNT_FROM = LIMITS.message * 0.9;
 
 interface ComposerProps {
@@ -33,6 +34,26 @@ function Note({ used }: { used: number }) {
     <Text className="text-center text-xs text-muted">
       {used >= COUNT_FROM ? t('common:counter', { used, limit }) : t('disclaimer')}
     </Text>
+  );
+}
+
+/** It takes the place of Send, so it sits out the second half of a double tap. */
+function StopButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation('chat');
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setReady(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Tappable
+      disabled={!ready}
+      onPress={onPress}
+      className="flex-row items-center gap-2 rounded-full bg-ink px-4 opacity-100"
+    >
+      <View className="h-3 w-3 rounded-[3px] bg-card" />
+      <Text className="text-sm font-semibold text-card">{t('stop')}</Text>
+    </Tappable>
   );
 }
 
@@ -74,13 +95,7 @@ export function Composer({ conversation, label, placeholder, ref }: ComposerProp
             )}
           />
           {busy ? (
-            <Tappable
-              onPress={stop}
-              className="flex-row items-center gap-2 rounded-full bg-ink px-4"
-            >
-              <View className="h-3 w-3 rounded-[3px] bg-card" />
-              <Text className="text-sm font-semibold text-card">{t('stop')}</Text>
-            </Tappable>
+            <StopButton onPress={stop} />
           ) : (
             <IconButton
               icon={ArrowUp}

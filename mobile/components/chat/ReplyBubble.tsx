@@ -7,19 +7,27 @@ import { Icon, Tappable, Text } from '@/components/ui';
 import type { Turn } from '@/hooks/assistant';
 import { isUnderWay } from '@/stores/replies';
 import { LiveReply } from './LiveReply';
-import { openingOf } from './opening';
+import { gistOf } from './gist';
 
 export interface ReplyBubbleProps {
   turn: Turn;
   requestKey: string;
   passages: string | null;
-  /** Whether long replies show only their opening. */
+  /** Whether long replies show only their gist. */
   folds: boolean;
   /** Whether the preacher has scrolled up. A reply never folds away under someone reading it. */
   reading: boolean;
+  onToggle: (open: boolean) => void;
 }
 
-export function ReplyBubble({ turn, requestKey, passages, folds, reading }: ReplyBubbleProps) {
+export function ReplyBubble({
+  turn,
+  requestKey,
+  passages,
+  folds,
+  reading,
+  onToggle,
+}: ReplyBubbleProps) {
   const { t } = useTranslation('chat');
   const streaming = isUnderWay(turn);
   const [open, setOpen] = useState(false);
@@ -29,8 +37,8 @@ export function ReplyBubble({ turn, requestKey, passages, folds, reading }: Repl
     setOpen(reading || turn.status === 'stopped');
   }
 
-  const opening = folds && !streaming ? openingOf(turn.content) : null;
-  const shown = open ? turn.content : (opening ?? turn.content);
+  const gist = folds && !streaming ? gistOf(turn) : null;
+  const shown = open ? turn.content : (gist ?? turn.content);
   // Stop and the fold answer at once, and the text follows when it has been drawn.
   const ended = useDeferredValue(streaming ? undefined : shown);
   if (ended === '') return null;
@@ -40,10 +48,13 @@ export function ReplyBubble({ turn, requestKey, passages, folds, reading }: Repl
       <View className="px-4 py-3">
         <LiveReply requestKey={requestKey} passages={passages} ended={ended} />
       </View>
-      {opening !== null && (
+      {gist !== null && (
         <Tappable
           aria-expanded={open}
-          onPress={() => setOpen(!open)}
+          onPress={() => {
+            setOpen(!open);
+            onToggle(!open);
+          }}
           className="flex-row items-center justify-between gap-2 border-t border-line px-4 py-2"
         >
           <Text className="shrink text-sm font-semibold text-assistant-text">

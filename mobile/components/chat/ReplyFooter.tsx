@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Button, Text } from '@/components/ui';
 import { useUndo, type Turn } from '@/hooks/assistant';
 import { useOnline } from '@/hooks/useOnline';
+import { classNames } from '@/lib/classNames';
 import { isUnderWay, useLiveTexts } from '@/stores/replies';
 import { AssistantMark } from './AssistantMark';
 import { copyMessage, plainReply } from './copyMessage';
@@ -21,14 +22,16 @@ interface ReplyFooterProps {
 
 function Caption({ turn, requestKey }: Pick<ReplyFooterProps, 'turn' | 'requestKey'>) {
   const { t } = useTranslation('chat');
-  const reconnecting = useLiveTexts((texts) => isUnderWay(turn) && texts[requestKey]?.reconnecting);
-  const written = useLiveTexts((texts) => isUnderWay(turn) && texts[requestKey]?.progress?.written);
-  const total = useLiveTexts((texts) => isUnderWay(turn) && texts[requestKey]?.progress?.total);
-
-  let caption = t(`status.${turn.undo === 'undone' ? 'undone' : turn.status}`);
-  if (total && total > 1)
-    caption = written === total ? t('status.finishing') : t('status.progress', { written, total });
-  if (reconnecting) caption = t('status.reconnecting');
+  const caption = useLiveTexts((texts) => {
+    const { progress, reconnecting } = (isUnderWay(turn) && texts[requestKey]) || {};
+    if (reconnecting) return t('status.reconnecting');
+    if (!progress || progress.total < 2)
+      return t(`status.${turn.undo === 'undone' ? 'undone' : turn.status}`);
+    if (progress.written === 0) return t('status.starting', progress);
+    return progress.written < progress.total
+      ? t('status.progress', progress)
+      : t('status.finishing');
+  });
   return (
     <Text aria-live="polite" className="shrink text-[13px] font-medium leading-5 text-muted">
       {caption}
@@ -52,9 +55,11 @@ function UndoAction({ requestId, disabled }: { requestId: string; disabled: bool
 export function ReplyFooter({ turn, requestKey, busy, onRetry }: ReplyFooterProps) {
   const { t } = useTranslation(['chat', 'common']);
   const online = useOnline();
-  const unfinished = turn.status === 'failed' || turn.status === 'stopped';
+  const canRetry = onRetry !== undefined && (turn.status === 'failed' || turn.status === 'stopped');
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center gap-x-1">
+    <View
+      className={classNames('min-h-11 flex-row flex-wrap items-center gap-x-1', canRetry && 'mt-2')}
+    >
       <View className="mr-auto shrink flex-row items-center gap-2 py-2">
         <AssistantMark />
         <Caption turn={turn} requestKey={requestKey} />
@@ -69,13 +74,13 @@ export function ReplyFooter({ turn, requestKey, busy, onRetry }: ReplyFooterProp
           onPress={() => void copyMessage(plainReply(turn.content))}
         />
       )}
-      {unfinished && onRetry && (
+      {canRetry && (
         <Button
           label={t('common:retry')}
           icon={RotateCw}
           variant="tinted"
           size="sm"
-          className="mt-1"
+
           disabled={!online}
           onPress={onRetry}
         />

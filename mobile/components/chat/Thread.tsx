@@ -1,5 +1,5 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Button, Column, IconButton } from '@/components/ui';
@@ -23,18 +23,22 @@ export interface ThreadProps {
 export function Thread({ conversation, passages, folds = false, header, children }: ThreadProps) {
   const { t } = useTranslation('chat');
   const { key, turns, busy, ask } = conversation;
-  const { following, leaveEnd, goToEnd, scrollProps } = useFollowEnd();
+  const { following, holdPlace, goToEnd, scrollProps } = useFollowEnd(turns.length > 0);
   const [hidden, setHidden] = useState(Math.max(turns.length - TURNS_A_PAGE, 0));
   const last = turns.at(-1);
 
+  // An empty thread opens at its header. Its first turn, and each message sent, go to the end.
+  const begun = last !== undefined;
   const sending = last?.status === 'sending';
-  const showSent = useEffectEvent(goToEnd);
   useEffect(() => {
-    if (sending) showSent();
-  }, [sending]);
+    if (begun) goToEnd();
+  }, [begun, goToEnd]);
+  useEffect(() => {
+    if (sending) goToEnd();
+  }, [sending, goToEnd]);
 
   function showEarlier() {
-    leaveEnd();
+    holdPlace();
     setHidden(Math.max(hidden - TURNS_A_PAGE, 0));
   }
 
@@ -60,6 +64,7 @@ export function Thread({ conversation, passages, folds = false, header, children
               requestKey={key}
               passages={passages}
               folds={folds}
+              holdPlace={holdPlace}
               busy={busy && turn.undo === 'available'}
               reading={turn === last && !following}
               onRetry={turn === last ? () => ask(turn.words) : undefined}

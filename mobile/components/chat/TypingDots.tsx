@@ -13,10 +13,10 @@ const RISE_MS = 350;
 const DELAYS_MS = [0, 180, 360];
 
 function Dot({ delay }: { delay: number }) {
-  const rise = useSharedValue(0);
-  // With reduced motion, Reanimated jumps to the end and stays there.
+  const rise = useSharedValue(1);
+  // With reduced motion, the dots stay as they start.
   useEffect(
-    () => rise.set(withDelay(delay, withRepeat(withTiming(1, { duration: RISE_MS }), -1, true))),
+    () => rise.set(withDelay(delay, withRepeat(withTiming(0, { duration: RISE_MS }), -1, true))),
     [rise, delay],
   );
   const style = useAnimatedStyle(() => ({

@@ -32,7 +32,7 @@ export function PassageChat({ reference }: { reference: PassageRef }) {
       placeholder={t('placeholder.passage')}
       header={
         <View className="mb-1 gap-2 rounded-2xl bg-assistant-tint p-4">
-          <PassageText references={[reference]} maxVerses={4} />
+          <PassageText references={[reference]} maxVerses={3} />
           <Text className="text-[13px] font-semibold leading-5 text-assistant-text">
             {t('passage.citation', { passageRef })}
           </Text>

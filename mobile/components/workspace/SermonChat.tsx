@@ -33,6 +33,8 @@ export function SermonChat({ doc, onViewDraft }: SermonChatProps) {
   const { sermon } = doc;
   const conversation = useConversation({ sermonId: sermon.id });
   const drafted = sermon.status !== 'drafting';
+  // A stopped or failed turn ends the thread with its own Retry.
+  const settled = (conversation.turns.at(-1)?.status ?? 'done') === 'done';
 
   const writeDraft = () => conversation.ask(null);
   const start = useEffectEvent(writeDraft);
@@ -64,8 +66,8 @@ export function SermonChat({ doc, onViewDraft }: SermonChatProps) {
         inputLabel={t('message')}
         placeholder={t(drafted || conversation.busy ? 'placeholder.revise' : 'placeholder.first')}
       >
-        {drafted && onViewDraft && <DraftCard doc={doc} onPress={onViewDraft} />}
-        {!drafted && conversation.turns.every(({ status }) => status === 'done') && (
+        {drafted && settled && onViewDraft && <DraftCard doc={doc} onPress={onViewDraft} />}
+        {!drafted && settled && (
           <EmptyState icon={Feather} title={t('noDraft.title')} message={t('noDraft.message')}>
             <Button
               label={t('noDraft.action')}

@@ -2,13 +2,17 @@ import { isRetry, turnsOf, type TurnOf } from '@tertius/core/conversation';
 import type { ChatMessage, ThreadSubject } from '@tertius/core/schemas';
 import { cleanText } from '@tertius/core/text';
 import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 import { useThread } from '@/hooks/library';
 import { haptics } from '@/lib/haptics';
 import { isUnderWay, type LocalRequest } from '@/stores/replies';
 import { useAssistantRequest } from './useAssistantRequest';
 import { useUnsentStore } from './useUnsentText';
 
-export type Turn = TurnOf<Pick<ChatMessage, 'requestId' | 'content' | 'status' | 'error' | 'undo'>>;
+export type Turn = TurnOf<
+  Pick<ChatMessage, 'requestId' | 'content' | 'status' | 'error' | 'undo' | 'summary'>
+>;
 export type Conversation = ReturnType<typeof useConversation>;
 
 /** This device's own request stands in for its turn until the server's finished one has synced. */
@@ -31,6 +35,7 @@ export function useConversation(subject: ThreadSubject) {
     'sermonId' in subject
       ? (['sermon', subject.sermonId] as const)
       : (['passage', subject.passageRef] as const);
+  const { t } = useTranslation('chat');
   const assistant = useAssistantRequest(kind, target);
   const { key, request, busy, blocked } = assistant;
   const unsent = useUnsentStore(key);
@@ -44,10 +49,20 @@ export function useConversation(subject: ThreadSubject) {
     if (running && !busy) follow(running);
   }, [running, busy]);
 
+  // Another device may retry a failed turn, and this one must not go on showing the failure.
+  const failureSynced =
+    request?.status === 'failed' &&
+    stored.some(({ requestId, status }) => requestId === request.requestId && status === 'failed');
+  const forget = useEffectEvent(assistant.reset);
+  useEffect(() => {
+    if (failureSynced) forget();
+  }, [failureSynced]);
+
   /** Says whether the words went. */
   async function ask(words: string | null): Promise<boolean> {
     const outcome = await assistant.send(words ?? '');
     if ('error' in outcome) haptics.error();
+    if (outcome.status === 'done') AccessibilityInfo.announceForAccessibility(t('finished'));
     return outcome.status === 'stopped' ? outcome.sent : outcome.status !== 'refused';
   }
 

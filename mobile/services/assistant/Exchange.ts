@@ -68,8 +68,9 @@ export class Exchange<Kind extends AssistantKind> {
 
     this.sent = true;
     const end = await readStream(api, `/ai/${kind}`, body, this.listener);
-    if (end.type === 'dropped' && this.request.status === 'streaming') return this.follow();
-    await this.conclude(end);
+    if (this.over.signal.aborted) return;
+    const admitted = this.request.status === 'streaming';
+    await (end.type === 'dropped' && admitted ? this.follow() : this.conclude(end));
   }
 
   async follow(): Promise<void> {
@@ -85,7 +86,10 @@ export class Exchange<Kind extends AssistantKind> {
   private readonly listener: Listener = {
     signal: this.over.signal,
     onText: (live) => {
-      if (this.request.status === 'sending') this.publish({ status: 'streaming' });
+      if (this.request.status === 'sending') {
+        this.publish({ status: 'streaming' });
+        void this.catchUp();
+      }
       this.reveal.update({ ...live, reconnecting: false });
     },
   };
@@ -101,7 +105,9 @@ export class Exchange<Kind extends AssistantKind> {
 
   private async conclude(end: StreamEnd): Promise<void> {
     if (this.over.signal.aborted) return;
-    await this.catchUp();
+    const synced = this.catchUp();
+    // Nothing says that a sermon has changed until the change is on this device.
+    if (end.type === 'done' && ['sermon', 'outline'].includes(this.parts.kind)) await synced;
     this.end(this.outcomeOf(end));
   }
 
@@ -122,12 +128,13 @@ export class Exchange<Kind extends AssistantKind> {
 
   private end(outcome: Outcome<Kind>): void {
     if (this.over.signal.aborted) return;
-    const content = this.close(outcome);
+    const { all, shown } = this.close(outcome);
+    const content = outcome.status === 'stopped' ? shown : all;
     const status = this.sent ? outcome.status : 'refused';
     this.publish({ status, content, error: 'error' in outcome ? outcome.error : null });
   }
 
-  private close(outcome: Outcome<Kind>): string {
+  private close(outcome: Outcome<Kind>) {
     this.over.abort();
     this.unwatch();
     this.resolve?.(outcome);

@@ -29,10 +29,9 @@ export function createReveal(initial: string, show: (live: LiveText) => void) {
       waiting = true;
       if (timer === undefined) step();
     },
-    /** Ends the steps, and gives all of the text, shown or not. */
-    finish(): string {
+    finish() {
       clearTimeout(timer);
-      return latest.text;
+      return { all: latest.text, shown: latest.text.slice(0, length) };
     },
   };
 }
