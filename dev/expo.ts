@@ -3,6 +3,9 @@ import { createRequire } from 'node:module';
 
 const MOBILE = new URL('../mobile/', import.meta.url);
 
+/** No Expo account, telemetry, background download or announcement on the local network. */
+const SELF_CONTAINED = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
 /** Runs Expo's dev server in this terminal. Either process takes the other with it when it ends. */
 export function startExpo({ port, lan }: { port: number; lan: boolean }): void {
   const cli = createRequire(MOBILE).resolve('expo/bin/cli');
@@ -12,7 +15,7 @@ export function startExpo({ port, lan }: { port: number; lan: boolean }): void {
     {
       cwd: MOBILE,
       stdio: 'inherit',
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env },
+      env: { ...SELF_CONTAINED, ...process.env },
     },
   );
   process.on('exit', () => expo.kill());

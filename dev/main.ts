@@ -1,10 +1,12 @@
+import { networkInterfaces } from 'node:os';
 import { createChatCompletions } from '../backend/src/adapters/chatCompletions';
 import { createIdentityProviders } from '../backend/src/adapters/openId';
 import { systemClock } from '../backend/src/adapters/systemClock';
 import { readConfig } from '../backend/src/config';
+import { loadEnvFile } from '../backend/src/envFile';
 import { connectDatabase } from '../backend/src/models/database';
 import { serve } from '../backend/src/server';
-import { exitOnStartupError } from '../backend/src/startupError';
+import { exitOnStartupError, StartupError } from '../backend/src/startupError';
 import { ensureDevDatabase } from './database';
 import { startExpo } from './expo';
 import { startIdentityProvider } from './identityProvider';
@@ -16,12 +18,27 @@ const EXPO_PORT = 8081;
 /** Slow enough to watch a draft form. */
 const SAMPLE_PACE = { firstTokenMs: 300, tokensPerSecond: 200 };
 
+loadEnvFile();
+
 /** This computer's address on the local network. Without it, only this computer is served. */
 const lanAddress = process.env.DEV_LAN_ADDRESS?.trim() || undefined;
 const realModel = Boolean(process.env.AI_BASE_URL?.trim());
 const hostname = lanAddress ?? 'localhost';
 
+function checkLanAddress(address: string) {
+  const own = Object.values(networkInterfaces()).flatMap((entries = []) =>
+    entries
+      .filter((entry) => entry.family === 'IPv4' && !entry.internal)
+      .map((entry) => entry.address),
+  );
+  if (own.includes(address)) return;
+  throw new StartupError(
+    `DEV_LAN_ADDRESS is not valid. Give one of this computer's addresses: ${own.join(', ')}.`,
+  );
+}
+
 try {
+  if (lanAddress) checkLanAddress(lanAddress);
   const config = readConfig({
     LOG_LEVEL: 'warn',
     SHUTDOWN_GRACE_SECONDS: '0',

@@ -2,7 +2,7 @@ import compress from '@fastify/compress';
 import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { releaseConnectionsOnClose } from './middleware/closing';
-import { answerErrors } from './middleware/errors';
+import { answerError } from './middleware/errors';
 import { parseJsonBodies } from './middleware/jsonBody';
 import { loggerOptions, logRequests, type LogStream } from './middleware/logging';
 import { limitRate, protectBrowsers } from './middleware/protection';
@@ -51,10 +51,11 @@ export async function buildApp(deps: Deps, options: AppOptions = {}): Promise<Ap
     bodyLimit: 1024 * 1024,
     // The time to receive a request. An answer may stream for longer.
     requestTimeout: 120_000,
+    frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
-  answerErrors(app);
+  app.setErrorHandler(answerError);
   parseJsonBodies(app);
   releaseConnectionsOnClose(app, config);
   await protectBrowsers(app, config);

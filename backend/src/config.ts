@@ -8,40 +8,44 @@ const list = z
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
 const origin = z
-  .url({ protocol: /^https?$/, error: 'must be an address such as https://tertius.example.org' })
+  .url({ protocol: /^https?$/, error: 'Give an address such as https://tertius.example.org.' })
   .transform((url) => new URL(url).origin);
 
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
-  error: 'must list the addresses of reverse proxies, such as 127.0.0.1 or 10.0.0.0/8',
+  error: 'Give the addresses of reverse proxies, such as 127.0.0.1 or 10.0.0.0/8.',
 });
 
 const serverSettings = z
   .object({
     DATABASE_URL: z
-      .string("must be PostgreSQL's address, such as postgres://user:password@localhost/tertius")
+      .string("Give PostgreSQL's address, such as postgres://user:password@localhost/tertius.")
       .regex(/^postgres(ql)?:\/\//),
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number('must be from 0 to 65535').int().min(0).max(65535).default(4000),
+    PORT: z.coerce.number('Give a number from 0 to 65535.').int().min(0).max(65535).default(4000),
     PUBLIC_URL: origin.optional(),
     CORS_ORIGINS: list.pipe(z.array(origin)),
     TRUSTED_PROXIES: list.pipe(z.array(proxy)),
     REQUESTS_PER_MINUTE: z.coerce
-      .number('must be a whole number above 0')
+      .number('Give a whole number above 0.')
       .int()
       .min(1)
       .default(60_000),
     LOG_LEVEL: z
       .enum(
         ['silent', 'error', 'warn', 'info', 'debug'],
-        'must be silent, error, warn, info or debug',
+        'Give silent, error, warn, info or debug.',
       )
       .default('info'),
-    SHUTDOWN_GRACE_SECONDS: z.coerce.number('must be from 0 to 3600').min(0).max(3600).default(20),
+    SHUTDOWN_GRACE_SECONDS: z.coerce
+      .number('Give a number from 0 to 3600.')
+      .min(0)
+      .max(3600)
+      .default(20),
     SMTP_URL: z.url({
       protocol: /^smtps?$/,
-      error: "must be a mail server's address, such as smtps://user:password@mail.example.org",
+      error: "Give a mail server's address, such as smtps://user:password@mail.example.org.",
     }),
-    MAIL_FROM: z.string('must be the sender of mail, such as tertius@example.org').includes('@'),
+    MAIL_FROM: z.string('Give the sender of mail, such as tertius@example.org.').includes('@'),
     APPLE_CLIENT_IDS: list,
     GOOGLE_CLIENT_IDS: list,
   })
@@ -76,7 +80,7 @@ function parse<Settings>(schema: z.ZodType<Settings>, env: Environment): Setting
   // The values stay out of the message, since addresses hold passwords.
   const problems = result.error.issues.map((issue) => {
     const name = String(issue.path[0]);
-    return `${name} is ${env[name] ? 'not valid' : 'not set'}: it ${issue.message}.`;
+    return `${name} is ${env[name] ? 'not valid' : 'not set'}. ${issue.message}`;
   });
   throw new StartupError([...new Set(problems)].join(' '));
 }

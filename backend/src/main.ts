@@ -4,9 +4,12 @@ import { createIdentityProviders } from './adapters/openId';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { systemClock } from './adapters/systemClock';
 import { readConfig } from './config';
+import { loadEnvFile } from './envFile';
 import { connectDatabase } from './models/database';
 import { serve } from './server';
 import { exitOnStartupError } from './startupError';
+
+loadEnvFile();
 
 try {
   const config = readConfig(process.env);

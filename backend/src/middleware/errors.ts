@@ -1,19 +1,20 @@
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { isDatabaseOutage } from '../models/outage';
-import type { App } from '../routes/types';
 import { AppError } from '../services/errors';
 
 /** Answers every failure as `{code, message}`, and tells the caller nothing about a fault. */
-export function answerErrors(app: App): void {
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { status, code, message } = toAppError(error, request.routeOptions.bodyLimit);
-    if (status >= 500) request.log.error({ err: error }, 'request failed');
-    return reply.status(status).type('application/json').send({ code, message });
-  });
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): void {
+  const { status, code, message } = toAppError(error, request);
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  reply.status(status).type('application/json').send({ code, message });
 }
 
-function toAppError(error: FastifyError, bodyLimit: number): AppError {
+function toAppError(error: FastifyError, request: FastifyRequest): AppError {
   if (error instanceof AppError) return error;
   const { statusCode = 500 } = error;
   if (hasZodFastifySchemaValidationErrors(error)) {
@@ -23,7 +24,7 @@ function toAppError(error: FastifyError, bodyLimit: number): AppError {
     return new AppError(400, 'invalid_request', problems.join('; '));
   }
   if (statusCode === 413) {
-    const kilobytes = Math.floor(bodyLimit / 1024).toLocaleString('en');
+    const kilobytes = Math.floor(request.routeOptions.bodyLimit / 1024).toLocaleString('en');
     return new AppError(413, 'too_large', `The request is larger than ${kilobytes} KB.`);
   }
   if (statusCode < 500) return new AppError(statusCode, 'invalid_request', error.message);

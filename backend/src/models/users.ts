@@ -48,8 +48,12 @@ export async function lockUser(tx: Transaction, id: string) {
   return user;
 }
 
-export async function setPasswordHash(db: Queryable, id: string, passwordHash: string) {
-  await db.update(users).set({ passwordHash }).where(eq(users.id, id));
+export async function updateUser(
+  db: Queryable,
+  id: string,
+  change: Pick<UserRow, 'passwordHash'> | Pick<UserRow, 'timeZone'>,
+) {
+  await db.update(users).set(change).where(eq(users.id, id));
 }
 
 /** Takes every row of the account with it. */

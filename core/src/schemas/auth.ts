@@ -26,7 +26,7 @@ const passwordSchema = z
     `Use at most ${PASSWORD.max} characters.`,
   );
 
-/** A device whose zone the server doesn't know can still sign up. It starts on UTC. */
+/** A device whose zone the server doesn't know can still sign in. */
 const timeZoneHint = z.string().max(100).nullish().transform(knownTimeZone);
 
 function knownTimeZone(timeZone?: string | null): string | undefined {
@@ -49,6 +49,7 @@ export type SignUpRequest = z.infer<typeof signUpRequestSchema>;
 export const loginRequestSchema = z.object({
   email: typedEmail.overwrite(cleanText),
   password: z.string(),
+  timeZone: timeZoneHint,
 });
 export type LoginRequest = z.infer<typeof loginRequestSchema>;
 

@@ -6,6 +6,7 @@ import {
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Problem } from '@/components/documents/Problem';
 import { Button } from '@/components/ui';
 import { useAccountForm } from '@/hooks/account/useAccountForm';
 import { useServices } from '@/hooks/useServices';
@@ -13,7 +14,6 @@ import { goBack } from '@/lib/goBack';
 import { useTypedEmail } from './AuthLayout';
 import { AuthPage } from './AuthPage';
 import { EmailField, FormField, PasswordField } from './fields';
-import { FormAlert } from './FormAlert';
 import { SubmitButton } from './SubmitButton';
 
 export function ForgotPasswordScreen() {
@@ -66,7 +66,7 @@ function AddressForm({ onSent }: { onSent: () => void }) {
   return (
     <FormProvider {...form}>
       <EmailField enterKeyHint="send" onSubmitEditing={submit} />
-      <FormAlert message={failure} />
+      {failure ? <Problem message={failure} /> : null}
       <SubmitButton label={t('forgot.submit')} loading={sending} onPress={submit} />
     </FormProvider>
   );
@@ -92,7 +92,7 @@ function NewPasswordForm() {
         onSubmitEditing={() => form.setFocus('password')}
       />
       <PasswordField isNew label={t('reset.password')} onSubmitEditing={submit} />
-      <FormAlert message={failure} />
+      {failure ? <Problem message={failure} /> : null}
       <SubmitButton label={t('reset.submit')} loading={sending} onPress={submit} />
     </FormProvider>
   );

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Problem } from '@/components/documents/Problem';
 import { Button } from '@/components/ui';
 import { useAccountForm } from '@/hooks/account/useAccountForm';
 import { useServices } from '@/hooks/useServices';
@@ -10,7 +11,6 @@ import { useSession } from '@/stores/session';
 import { useTypedEmail } from './AuthLayout';
 import { AuthPage } from './AuthPage';
 import { EmailField, PasswordField } from './fields';
-import { FormAlert } from './FormAlert';
 import { PlatformButtons } from './PlatformButtons';
 import { SubmitButton } from './SubmitButton';
 
@@ -26,6 +26,7 @@ export function SignInScreen() {
     async (credentials) => session.start(await accounts[mode](credentials)),
   );
   const endings = { expired: MESSAGES.signInFailed, accountDeleted: t('accountDeleted') };
+  const problem = failure ?? (ending && endings[ending]);
 
   function switchMode() {
     form.reset(form.getValues());
@@ -60,7 +61,7 @@ export function SignInScreen() {
         />
         <PasswordField isNew={mode === 'signUp'} onSubmitEditing={submit} />
       </FormProvider>
-      <FormAlert message={failure ?? (ending && endings[ending])} />
+      {problem ? <Problem message={problem} /> : null}
       <SubmitButton label={t(`${mode}.submit`)} loading={sending} onPress={submit} />
       <PlatformButtons onFailure={fail} />
     </AuthPage>

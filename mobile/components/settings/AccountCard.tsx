@@ -1,5 +1,4 @@
 import type { User } from '@tertius/core/schemas';
-import { format } from 'date-fns/format';
 import UserIcon from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +17,6 @@ function initialsOf({ displayName, email }: User): string {
 export function AccountCard({ user }: { user: User }) {
   const { t } = useTranslation('account');
   const initials = initialsOf(user);
-  const email = user.email || t('settings.noEmail');
   return (
     <View className="flex-row items-center gap-4 rounded-xl bg-card p-4">
       <View
@@ -35,13 +33,9 @@ export function AccountCard({ user }: { user: User }) {
         )}
       </View>
       <View className="min-w-0 flex-1 gap-0.5">
-        <Text variant="barTitle" selectable>
-          {user.displayName ?? email}
-        </Text>
+        <Text variant="barTitle">{user.displayName ?? t('settings.account')}</Text>
         <Text variant="meta" selectable>
-          {user.displayName
-            ? email
-            : t('settings.since', { date: format(user.createdAt, 'MMMM yyyy') })}
+          {user.email || t('settings.noEmail')}
         </Text>
       </View>
     </View>

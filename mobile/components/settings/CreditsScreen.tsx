@@ -29,7 +29,9 @@ export function CreditsScreen() {
               <Text variant="label" role="heading" aria-level={2}>
                 {t(`credits.sources.${source}.title`)}
               </Text>
-              <Text className="text-[15px]">{t(`credits.sources.${source}.text`)}</Text>
+              <Text className="text-[15px] leading-[22px]">
+                {t(`credits.sources.${source}.text`)}
+              </Text>
             </View>
           ))}
         </Column>

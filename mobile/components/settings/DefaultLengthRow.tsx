@@ -2,12 +2,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, LengthSlider, Sheet } from '@/components/ui';
-import { useSavePreferences } from '@/hooks/account/useSavePreferences';
+import { useEdit } from '@/hooks/editor/useEdit';
 import { SettingsRow } from './SettingsRow';
 
 export function DefaultLengthRow({ minutes }: { minutes: number }) {
   const { t } = useTranslation(['account', 'common']);
-  const save = useSavePreferences();
+  const edit = useEdit();
   const [open, setOpen] = useState(false);
   // The saved value comes back a moment later, which would make the thumb jump under a finger.
   const [chosen, setChosen] = useState(minutes);
@@ -18,7 +18,7 @@ export function DefaultLengthRow({ minutes }: { minutes: number }) {
   }
 
   function choose(defaultLengthMin: number) {
-    if (save({ defaultLengthMin })) setChosen(defaultLengthMin);
+    if (edit({ type: 'account.update', defaultLengthMin })) setChosen(defaultLengthMin);
   }
 
   return (

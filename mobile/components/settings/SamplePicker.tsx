@@ -1,14 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
-import type { Sermon } from '@tertius/core/schemas';
+import type { SermonSummary } from '@tertius/core/schemas';
 import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OptionRow, SearchField, Sheet, Text } from '@/components/ui';
+import { searchTitles } from '@/lib/sermons/titleSearch';
 
 interface SamplePickerProps {
   open: boolean;
-  sermons: Pick<Sermon, 'id' | 'title' | 'occasion' | 'updatedAt'>[];
+  sermons: SermonSummary[];
   onPick: (id: string) => void;
   onClose: () => void;
 }
@@ -25,9 +26,7 @@ export function SamplePicker({ open, onClose, ...choices }: SamplePickerProps) {
 function Choices({ sermons, onPick }: Pick<SamplePickerProps, 'sermons' | 'onPick'>) {
   const { t } = useTranslation(['account', 'common']);
   const [query, setQuery] = useState('');
-  const matches = sermons.filter(({ title }) =>
-    title.toLowerCase().includes(query.trim().toLowerCase()),
-  );
+  const matches = searchTitles(sermons, query.trim());
   return (
     <>
       <View className="px-5 pb-3">

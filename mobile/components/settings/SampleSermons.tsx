@@ -5,13 +5,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, IconButton, Text } from '@/components/ui';
-import { useSavePreferences } from '@/hooks/account/useSavePreferences';
+import { useEdit } from '@/hooks/editor/useEdit';
 import { useAccount, useSermons } from '@/hooks/library';
 import { SamplePicker } from './SamplePicker';
 
 export function SampleSermons() {
   const { t } = useTranslation('account');
-  const savePreferences = useSavePreferences();
+  const edit = useEdit();
   const { sampleSermonIds } = useAccount().user.preaching;
   const { data: sermons } = useSermons();
   const [picking, setPicking] = useState(false);
@@ -26,7 +26,8 @@ export function SampleSermons() {
     };
   }, [sermons, sampleSermonIds]);
   const ids = chosen.map(({ id }) => id);
-  const save = (next: string[]) => savePreferences({ preaching: { sampleSermonIds: next } });
+  const save = (next: string[]) =>
+    edit({ type: 'account.update', preaching: { sampleSermonIds: next } });
 
   function add(id: string) {
     if (picking) save([...ids, id]);
@@ -43,7 +44,11 @@ export function SampleSermons() {
       </View>
       {chosen.map(({ id, title }) => (
         <View key={id} className="flex-row items-center gap-2 rounded-xl bg-fill py-1 pl-4 pr-1">
-          <Text variant="label" numberOfLines={2} className="flex-1">
+          <Text
+            variant="label"
+            numberOfLines={2}
+            className="flex-1 py-2 text-[15px] font-medium leading-5"
+          >
             {title}
           </Text>
           <IconButton

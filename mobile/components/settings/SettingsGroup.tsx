@@ -25,7 +25,7 @@ export function SettingsGroup({ title, footnote, children }: SettingsGroupProps)
         ))}
       </View>
       {footnote ? (
-        <Text variant="meta" className="px-4 text-[13px]">
+        <Text variant="meta" className="px-4 text-[13px] leading-[18px]">
           {footnote}
         </Text>
       ) : null}

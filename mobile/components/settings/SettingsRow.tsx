@@ -19,7 +19,8 @@ interface SettingsRowProps {
   label: string;
   value?: string;
   loading?: boolean;
-  disabled?: boolean;
+  /** Disables the row, and says why. */
+  unavailable?: string;
   onPress: () => void;
 }
 
@@ -29,17 +30,18 @@ export function SettingsRow({
   label,
   value,
   loading = false,
-  disabled = false,
+  unavailable,
   onPress,
 }: SettingsRowProps) {
   const colors = useColors();
+  const disabled = Boolean(unavailable);
   const { surface, color } = TILES[tile];
   return (
     <Tappable
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={onPress}
-      // A disabled row stays readable, because its value says why it is disabled.
+      // A disabled row stays readable, because it says why it is disabled.
       className="min-h-[52px] flex-row items-center gap-[13px] rounded-xl py-2 pl-4 pr-3 opacity-100"
     >
       <View
@@ -51,9 +53,10 @@ export function SettingsRow({
         <Text className={`shrink text-[17px] ${disabled ? 'text-muted' : 'text-ink'}`}>
           {label}
         </Text>
-        {value ? (
-          <Text className={`shrink text-muted ${disabled ? 'text-sm' : 'text-[17px]'}`}>
-            {value}
+        {value ? <Text className="shrink text-[17px] text-muted">{value}</Text> : null}
+        {unavailable ? (
+          <Text variant="meta" className="w-full">
+            {unavailable}
           </Text>
         ) : null}
       </View>

@@ -23,7 +23,7 @@ export function SettingsScreen() {
   const { user } = useAccount();
   const download = useDataDownload();
   const [deleting, setDeleting] = useState(false);
-  const onlineOnly = useOnline() ? {} : { disabled: true, value: t('settings.needsConnection') };
+  const offlineNote = useOnline() ? undefined : t('settings.needsConnection');
   const preachingSet = Object.values(user.preaching).some((part) => part.length > 0);
 
   return (
@@ -63,14 +63,14 @@ export function SettingsScreen() {
               label={t('settings.download')}
               loading={download.isPending}
               onPress={() => download.mutate()}
-              {...onlineOnly}
+              unavailable={offlineNote}
             />
             <SettingsRow
               icon={Trash}
               tile="danger"
               label={t('deleteAccount.action')}
               onPress={() => setDeleting(true)}
-              {...onlineOnly}
+              unavailable={offlineNote}
             />
           </SettingsGroup>
 

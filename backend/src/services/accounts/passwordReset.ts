@@ -3,7 +3,7 @@ import { RESET_CODE, type ResetPasswordRequest, type Session } from '@tertius/co
 import { addMinutes } from 'date-fns/addMinutes';
 import { countResetAttempt, saveResetCode, takeResetCode } from '../../models/passwordResets';
 import { deleteSessionsOf } from '../../models/sessions';
-import { findPasswordUser, lockUser, setPasswordHash } from '../../models/users';
+import { findPasswordUser, lockUser, updateUser } from '../../models/users';
 import type { Deps } from '../deps';
 import { AppError } from '../errors';
 import type { Mail } from './mailer';
@@ -51,7 +51,7 @@ export async function resetPassword(
   return deps.db.transaction(async (tx) => {
     const user = await lockUser(tx, reset.userId);
     if (!user || !(await takeResetCode(tx, reset))) throw invalidCode();
-    await setPasswordHash(tx, user.id, passwordHash);
+    await updateUser(tx, user.id, { passwordHash });
     await deleteSessionsOf(tx, user.id);
     return openSession(tx, user, now);
   });

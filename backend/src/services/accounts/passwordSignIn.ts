@@ -41,6 +41,6 @@ export async function logIn(deps: Deps, request: LoginRequest, ip: string): Prom
     // A reset that ran while the hash was checked must not leave a session of the old password.
     const user = await lockUser(tx, found.id);
     if (user?.passwordHash !== found.passwordHash) throw signInFailed();
-    return openSession(tx, user, deps.clock.now());
+    return openSession(tx, user, deps.clock.now(), request.timeZone);
   });
 }

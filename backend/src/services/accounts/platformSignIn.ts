@@ -82,6 +82,6 @@ export async function finishPlatformSignIn(
     const user = created ?? (await findPlatformUser(tx, provider, identity.subject));
     if (!user) throw signInFailed();
     const namesake = created && (await findPasswordUser(tx, created.email));
-    return { ...(await openSession(tx, user, now)), separateAccount: Boolean(namesake) };
+    return { ...(await openSession(tx, user, now, timeZone)), separateAccount: Boolean(namesake) };
   });
 }

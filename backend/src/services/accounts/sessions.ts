@@ -2,7 +2,7 @@ import { MESSAGES, type Session } from '@tertius/core/schemas';
 import { addDays } from 'date-fns/addDays';
 import type { Queryable } from '../../models/database';
 import { deleteSession, extendSession, findSession, insertSession } from '../../models/sessions';
-import { toUser, type UserRow } from '../../models/users';
+import { toUser, updateUser, type UserRow } from '../../models/users';
 import type { Deps } from '../deps';
 import { AppError } from '../errors';
 import { randomSecret, sha256 } from './secrets';
@@ -14,14 +14,21 @@ export function signInFailed(): AppError {
   return new AppError(401, 'unauthorized', MESSAGES.signInFailed);
 }
 
-export async function openSession(db: Queryable, user: UserRow, now: Date): Promise<Session> {
+/** The account takes the time zone of the device, so that midnight follows a preacher who moves. */
+export async function openSession(
+  db: Queryable,
+  user: UserRow,
+  now: Date,
+  timeZone = user.timeZone,
+): Promise<Session> {
+  if (timeZone !== user.timeZone) await updateUser(db, user.id, { timeZone });
   const token = randomSecret();
   await insertSession(db, {
     tokenHash: sha256(token),
     userId: user.id,
     expiresAt: addDays(now, SESSION_DAYS),
   });
-  return { token, user: toUser(user) };
+  return { token, user: toUser({ ...user, timeZone }) };
 }
 
 /** Gives the id of the token's account. */
