@@ -33,7 +33,7 @@ export class DeviceStore {
   readonly notices: Shelf<Notice>;
 
   constructor(
-    private readonly storage: AccountStorage,
+    private readonly storage: Omit<AccountStorage, 'watch'>,
     readonly user: User,
   ) {
     this.outbox = new Outbox(storage.values);

@@ -1,7 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import {
   changeSchema,
-  type Change,
   type NewChange,
   type SermonChange,
   type SermonDoc,
