@@ -14,6 +14,8 @@ function project(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/emptyModule.js',
+      // Metro reads this package's source; its CommonJS build breaks worklets.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^@/(.*)$': '<rootDir>/$1',
     },
     transform: { [SCRIPTS]: babel, '\\.mjs$': babel },

@@ -1,22 +1,28 @@
+import type { Brief } from '@tertius/core/schemas';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Column, Text } from '@/components/ui';
 import { useOnline } from '@/hooks/useOnline';
 
+/** Repeats the occasion and length, which may be scrolled out of sight when Start is pressed. */
 export function StartBar({ onStart, onWrite }: { onStart: () => void; onWrite: () => void }) {
-  const { t } = useTranslation('sermons');
+  const { t } = useTranslation(['sermons', 'common']);
+  const [occasion, minutes] = useWatch<Brief, ['occasion', 'targetLengthMin']>({
+    name: ['occasion', 'targetLengthMin'],
+  });
   const { bottom } = useSafeAreaInsets();
   const online = useOnline();
   return (
     <View className="border-t border-line bg-card" style={{ paddingBottom: bottom }}>
-      <Column className="gap-2 px-4 py-3">
-        {!online && (
-          <Text variant="meta" maxFontSizeMultiplier={1.3}>
-            {t('form.offline')}
-          </Text>
-        )}
+      <Column className="gap-2 px-4 pb-3 pt-2">
+        <Text variant="meta" maxFontSizeMultiplier={1.3} className="text-center">
+          {online
+            ? `${t(`common:occasion.${occasion}`)} · ${t('common:minutes', { count: minutes })}`
+            : t('form.offline')}
+        </Text>
         <View className="flex-row flex-wrap gap-x-3 gap-y-2">
           <Button
             size="lg"

@@ -60,7 +60,11 @@ export function Button({
     >
       {loading && <Base.Spinner aria-hidden color={tint} />}
       {!loading && icon && <Icon as={icon} size={measures.icon} color={color} />}
-      <Text className={`shrink text-center font-semibold ${measures.text}`} style={{ color: tint }}>
+      <Text
+        maxFontSizeMultiplier={2}
+        className={`shrink text-center font-semibold ${measures.text}`}
+        style={{ color: tint }}
+      >
         {label}
       </Text>
     </Base>

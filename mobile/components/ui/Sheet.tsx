@@ -12,7 +12,7 @@ interface SheetProps extends SheetPanelProps {
  * its children, and open one that follows it from `onClosed`.
  */
 export function Sheet({ onClosed, ...panel }: SheetProps) {
-  const { open, title, onClose } = panel;
+  const { open, title, onBack, onClose } = panel;
   const [shown, setShown] = useState(open);
   if (open && !shown) setShown(true);
 
@@ -31,7 +31,7 @@ export function Sheet({ onClosed, ...panel }: SheetProps) {
 
   if (!shown) return null;
   return (
-    <ModalLayer label={title} onRequestClose={onClose}>
+    <ModalLayer label={title} onRequestClose={onBack ?? onClose}>
       <SheetPanel {...panel} />
     </ModalLayer>
   );

@@ -1,4 +1,5 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,8 @@ export interface SheetPanelProps {
   onClose: () => void;
   title: string;
   subtitle?: string;
-  /** Left of the title, such as a back button. */
+  /** For a sheet with pages: adds a Back button, which Android's back button and Escape also press. */
+  onBack?: () => void;
   leading?: ReactNode;
   /** Pinned under the content. */
   footer?: ReactNode;
@@ -50,6 +52,7 @@ export function SheetPanel({
   title,
   subtitle,
   leading,
+  onBack,
   footer,
   height,
   scroll = true,
@@ -67,10 +70,12 @@ export function SheetPanel({
   const position = useSharedValue(-1);
   const dimming = useAnimatedStyle(() => ({ opacity: (position.get() + 1) * backdropOpacity }));
 
+  // An owner may answer a drag by staying open, to ask a question first. The sheet then rises again.
+  const [drags, setDrags] = useState(0);
   useEffect(() => {
     if (open) sheet.current?.expand();
     else sheet.current?.close();
-  }, [open]);
+  }, [open, drags]);
 
   return (
     <>
@@ -101,7 +106,11 @@ export function SheetPanel({
             enableOverDrag={false}
             // Only the handle drags, so that lists, sliders and text selection inside keep their gestures.
             enableContentPanningGesture={false}
-            onClose={() => open && onClose()}
+            onClose={() => {
+              if (!open) return;
+              onClose();
+              setDrags(drags + 1);
+            }}
           >
             <BottomSheetView>
               <View
@@ -115,6 +124,14 @@ export function SheetPanel({
               >
                 <View className="flex-row items-center gap-3 px-5 pb-3">
                   {leading}
+                  {onBack && (
+                    <IconButton
+                      icon={ArrowLeft}
+                      variant="fill"
+                      label={t('back')}
+                      onPress={onBack}
+                    />
+                  )}
                   <View className="flex-1">
                     <Text
                       variant="title"

@@ -13,13 +13,18 @@ interface DeepResult {
 /** Title matches come at once; matches by passage and text follow without holding up typing. */
 export function useSermonSearch(sermons: readonly SermonSummary[], query: string) {
   const library = useLibrary();
-  const deepSearch = useMemo(() => createDeepSearch((id) => library.readSermon(id)), [library]);
+  const active = query !== '';
+  // The texts that it reads stay in memory only until the search box is cleared.
+  const deepSearch = useMemo(
+    () => (active ? createDeepSearch((id) => library.readSermon(id)) : null),
+    [library, active],
+  );
   const titles = useMemo(() => (query ? searchTitles(sermons, query) : []), [sermons, query]);
   const [latest, setLatest] = useState<DeepResult>();
   const deep = latest?.query === query ? latest : undefined;
 
   useEffect(() => {
-    if (!query) return;
+    if (!deepSearch) return;
     const search = new AbortController();
     const { signal } = search;
     const show = (state: DeepResult['state'], matches: Match[]) => {
