@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { sampleSermon } from '../../test/support/sermons';
-import { outlineOf } from '../src/outline';
+import { minutesBehind, outlineOf } from '../src/outline';
 import { applyChange } from '../src/sync';
 import { fingerprint } from '../src/text';
 
@@ -99,4 +99,32 @@ describe('a section written by hand', () => {
       { text: 'Second point.', note: 'Pause.' },
     ]);
   });
+});
+
+test('a note written before its section had text stays when the points appear', () => {
+  let doc = sermonWith({ body: '', outline: null });
+  doc = change(doc, {
+    type: 'outline.write',
+    sectionId: 'it',
+    ...entryOf(doc).content,
+    speakerNotes: 'Slowly.',
+    base: fingerprint(''),
+  });
+  doc = change(doc, { type: 'section.write', sectionId: 'it', body: 'Come home.', source: 'hand' });
+  expect(entryOf(doc)).toMatchObject({
+    points: [{ text: 'Come home.', note: 'Slowly.' }],
+    stale: false,
+  });
+});
+
+test.each([
+  [0, 0, 0],
+  [1, 2, -3],
+  [1, 4.5, 0],
+  [1, 20.9, 0],
+  [1, 23, 3],
+  [2, 34, 4],
+])('in section %i at minute %d the preacher is %i minutes behind', (section, elapsed, behind) => {
+  const sections = [100, 300, 200].map((wordCount) => ({ wordCount }));
+  expect(minutesBehind(sections, section, { target: 30, elapsed })).toBe(behind);
 });

@@ -6,5 +6,8 @@ export const oneLine = (onChange: (text: string) => void) =>
     scrollEnabled: false,
     submitBehavior: 'blurAndSubmit',
     enterKeyHint: 'done',
+    // In a browser, Enter ends the typing only when both of these are given.
+    blurOnSubmit: true,
+    onSubmitEditing: () => undefined,
     onChangeText: (text) => onChange(text.replace(/[\r\n]+/g, ' ')),
   }) satisfies TextInputProps;

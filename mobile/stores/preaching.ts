@@ -83,4 +83,6 @@ export const delivery = {
   },
 
   restart: () => update(AT_THE_TOP),
+
+  finish: () => update({ sermonId: null }),
 };

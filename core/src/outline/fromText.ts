@@ -1,4 +1,4 @@
-import { parseProse } from '../prose';
+import { parseProse, textOf } from '../prose';
 import { LIMITS, type OutlineContent } from '../schemas';
 import { shorten } from '../text';
 
@@ -13,8 +13,7 @@ function paragraphsOf(body: string): string[][] {
   const blocks = parseProse(body);
   const own = blocks.filter(({ type }) => type !== 'quote');
   return (own.length > 0 ? own : blocks).flatMap(({ spans }) => {
-    const line = spans.map(({ text }) => text).join('');
-    const sentences = line.replace(/\s+/g, ' ').match(SENTENCES);
+    const sentences = textOf(spans).replace(/\s+/g, ' ').match(SENTENCES);
     return sentences ? [sentences] : [];
   });
 }

@@ -15,7 +15,7 @@ export interface OutlineEntry {
   keptNotes: string;
   /** The section has been edited since it was outlined. */
   stale: boolean;
-  /** Nothing is stored for this section, so the entry was drawn from its text. */
+  /** No points are stored for this section, so they were drawn from its text. */
   derived: boolean;
   content: OutlineContent;
 }
@@ -46,15 +46,17 @@ function headingOf({ kind, heading }: Section, content: OutlineContent, sermon: 
 export function outlineOf(doc: SermonDoc): OutlineEntry[] {
   return liveSections(doc).map((section) => {
     const item = doc.outline.find(({ sectionId }) => sectionId === section.id);
-    const { heading, keyPoints, speakerNotes } = item ?? derive(section, doc.sermon);
-    const content = { heading, keyPoints, speakerNotes };
+    // Notes written before the section had any text are stored without points.
+    const derived = !item || item.keyPoints.length === 0;
+    const { heading, keyPoints, speakerNotes } = derived ? derive(section, doc.sermon) : item;
+    const content = { heading, keyPoints, speakerNotes: item?.speakerNotes ?? speakerNotes };
     return {
       section,
       heading: headingOf(section, content, doc.sermon),
       ...pairNotes(content),
       keptNotes: item?.keptNotes ?? '',
-      stale: item !== undefined && item.base !== fingerprint(section.body),
-      derived: item === undefined,
+      stale: !derived && item.base !== fingerprint(section.body),
+      derived,
       content,
     };
   });

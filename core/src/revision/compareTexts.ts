@@ -6,7 +6,7 @@ export interface Stretch {
 }
 
 /** Paragraphs that answer to each other, to be set side by side. Either side may be empty. */
-interface ComparedRow {
+export interface ComparedRow {
   before: Stretch[];
   after: Stretch[];
 }
@@ -52,11 +52,13 @@ function compareWords(before: string, after: string): ComparedRow {
   return { before: side('before'), after: side('after') };
 }
 
-/** Lines two texts up by paragraph, and marks the words that differ. */
-export function compareTexts(before: string, after: string): ComparedRow[] {
-  return align(paragraphsOf(before), paragraphsOf(after)).flatMap((run) =>
-    run.before.length === run.after.length
-      ? run.before.map((paragraph, index) => compareWords(paragraph, run.after[index] ?? ''))
-      : [compareWords(run.before.join(BREAK), run.after.join(BREAK))],
-  );
+/** Lines two texts up in runs of changed and unchanged paragraphs, with the differing words marked. */
+export function compareTexts(first: string, second: string) {
+  return align(paragraphsOf(first), paragraphsOf(second)).map(({ before, after, changed }) => ({
+    changed,
+    rows:
+      before.length === after.length
+        ? before.map((paragraph, index) => compareWords(paragraph, after[index] ?? ''))
+        : [compareWords(before.join(BREAK), after.join(BREAK))],
+  }));
 }

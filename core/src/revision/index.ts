@@ -1,1 +1,1 @@
-export { compareTexts, type Stretch } from './compareTexts';
+export { compareTexts, type ComparedRow, type Stretch } from './compareTexts';

@@ -1,9 +1,11 @@
-import { compareTexts, type Stretch } from '@tertius/core/revision';
+import { compareTexts, type ComparedRow, type Stretch } from '@tertius/core/revision';
 import { countWords } from '@tertius/core/text';
-import { memo, type ReactNode } from 'react';
+import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
+import { Fragment, memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as Span, View } from 'react-native';
-import { Text } from '@/components/ui';
+import { QuotationMarkers } from '@/components/scripture/QuotationMarkers';
+import { Icon, Tappable, Text } from '@/components/ui';
 
 export function SideBySide({ left, right }: { left: ReactNode; right: ReactNode }) {
   return (
@@ -14,40 +16,69 @@ export function SideBySide({ left, right }: { left: ReactNode; right: ReactNode 
   );
 }
 
-function ColumnTitle({ title, text }: { title: string; text: string }) {
+export function ColumnTitle({ title, text }: { title: string; text?: string }) {
   const { t } = useTranslation('editor');
   return (
     <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
       <Text variant="caption" className="text-ink">
         {title}
       </Text>
-      <Text variant="meta" className="text-xs">
-        {t('words', { count: countWords(text) })}
-      </Text>
+      {text !== undefined && (
+        <Text variant="meta" className="text-xs">
+          {t('words', { count: countWords(text) })}
+        </Text>
+      )}
     </View>
   );
 }
 
 function Marked({ stretches, mark }: { stretches: Stretch[]; mark: string }) {
   return (
-    <Text selectable className="text-[15px] leading-[22px] text-ink">
-      {stretches.map(({ text, changed }, index) =>
-        changed ? (
-          <Span key={index} className={mark}>
-            {text}
-          </Span>
-        ) : (
-          text
-        ),
-      )}
+    <Text selectable className="text-[15px] leading-[22px] text-ink sm:text-base sm:leading-7">
+      {stretches.map(({ text, changed }, index) => {
+        if (!changed) return text;
+        const words = text.trimEnd();
+        return (
+          <Fragment key={index}>
+            <Span className={mark}>{words}</Span>
+            {text.slice(words.length)}
+          </Fragment>
+        );
+      })}
     </Text>
   );
+}
+
+/** Unchanged paragraphs start folded, so that the changes are what the screen shows. */
+function Paragraphs({ rows, changed }: { rows: ComparedRow[]; changed: boolean }) {
+  const { t } = useTranslation('editor');
+  const [unfolded, setUnfolded] = useState(false);
+  if (!changed && !unfolded) {
+    return (
+      <Tappable
+        aria-expanded={false}
+        className="mb-3 flex-row items-center justify-center gap-2 rounded-xl bg-fill px-3"
+        onPress={() => setUnfolded(true)}
+      >
+        <Icon as={ChevronsUpDown} size={16} />
+        <Text className="shrink text-sm">{t('revise.unchanged', { count: rows.length })}</Text>
+      </Tappable>
+    );
+  }
+  return rows.map(({ before, after }, index) => (
+    <SideBySide
+      key={index}
+      left={<Marked stretches={before} mark="bg-danger-tint text-danger line-through" />}
+      right={<Marked stretches={after} mark="bg-success-tint font-semibold text-success" />}
+    />
+  ));
 }
 
 interface ComparisonProps {
   current: string;
   other: string;
   otherTitle: string;
+  passages: string | null;
 }
 
 /** A section's text beside the one that would replace it, with the changed words marked. */
@@ -55,21 +86,21 @@ export const Comparison = memo(function Comparison({
   current,
   other,
   otherTitle,
+  passages,
 }: ComparisonProps) {
   const { t } = useTranslation('editor');
   return (
-    <View>
-      <SideBySide
-        left={<ColumnTitle title={t('revise.current')} text={current} />}
-        right={<ColumnTitle title={otherTitle} text={other} />}
-      />
-      {compareTexts(current, other).map(({ before, after }, index) => (
+    <>
+      <QuotationMarkers text={other} passages={passages} />
+      <View>
         <SideBySide
-          key={index}
-          left={<Marked stretches={before} mark="bg-danger-tint text-danger line-through" />}
-          right={<Marked stretches={after} mark="bg-success-tint font-medium text-success" />}
+          left={<ColumnTitle title={t('revise.current')} text={current} />}
+          right={<ColumnTitle title={otherTitle} text={other} />}
         />
-      ))}
-    </View>
+        {compareTexts(current, other).map((run, index) => (
+          <Paragraphs key={index} {...run} />
+        ))}
+      </View>
+    </>
   );
 });

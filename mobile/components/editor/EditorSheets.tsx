@@ -16,11 +16,10 @@ import { SectionMenu } from './SectionMenu';
 type SheetName =
   'addBelow' | 'addLast' | 'export' | 'history' | 'kind' | 'length' | 'menu' | 'order' | 'revise';
 
-/** What the sheets are about. It outlasts them, so a closed proposal is still there to reopen. */
+/** What the sheets are about. It outlasts them, so that one can lead to the next. */
 interface Subject {
   sectionId?: string;
   caret?: number;
-  revisingId?: string;
 }
 
 export type SheetState = Subject & { name: SheetName | null };
@@ -49,8 +48,14 @@ export function EditorSheets({
   const edit = useEdit();
   const labelOf = useSectionLabels(sections);
   const section = doc.sections.find(({ id }) => id === sheet.sectionId);
-  const revising = doc.sections.find(({ id }) => id === sheet.revisingId);
+
   const named = (name: SheetName) => ({ open: sheet.name === name, onClose });
+
+  const about = (subject: Section) => ({
+    section: subject,
+    label: labelOf(subject),
+    passages: sermon.passages,
+  });
 
   const addAfter = (before: Section | undefined) => (kind: SectionKind) => {
     const sectionId = newId();
@@ -93,17 +98,9 @@ export function EditorSheets({
             current={section.kind}
             onPick={(kind) => edit({ type: 'section.update', ...idsOf(section), kind })}
           />
-          <HistorySheet {...named('history')} section={section} label={labelOf(section)} />
+          <HistorySheet {...named('history')} {...about(section)} />
+          <ReviseSheet key={section.id} {...named('revise')} {...about(section)} />
         </>
-      )}
-      {revising && (
-        <ReviseSheet
-          key={revising.id}
-          {...named('revise')}
-          section={revising}
-          label={labelOf(revising)}
-          passages={sermon.passages}
-        />
       )}
     </>
   );

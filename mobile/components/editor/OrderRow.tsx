@@ -1,5 +1,4 @@
 import type { Section } from '@tertius/core/schemas';
-import { shorten } from '@tertius/core/text';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
@@ -7,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Icon, IconButton, Text } from '@/components/ui';
+import { openingWords } from '@/lib/openingWords';
 
 interface OrderRowProps {
   section: Section;
@@ -33,7 +33,7 @@ export function OrderRow({ section, label, first, last, onMove }: OrderRowProps)
           {label}
         </Text>
         <Text variant="label" numberOfLines={1}>
-          {shorten(section.heading || section.body, 80)}
+          {section.heading || openingWords(section.body)}
         </Text>
       </View>
       <IconButton

@@ -7,12 +7,11 @@ import { View } from 'react-native';
 import { AssistantNotice } from '@/components/chat/AssistantNotice';
 import { LiveReply } from '@/components/chat/LiveReply';
 import { Prose } from '@/components/scripture/Prose';
-import { QuotationMarkers } from '@/components/scripture/QuotationMarkers';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useRevision } from '@/hooks/editor/useRevision';
 import { haptics } from '@/lib/haptics';
 import { toast } from '@/lib/toast';
-import { Comparison, SideBySide } from './Comparison';
+import { ColumnTitle, Comparison, SideBySide } from './Comparison';
 import { InstructionForm } from './InstructionForm';
 import { Verdict } from './Verdict';
 
@@ -56,11 +55,11 @@ export function ReviseSheet({ section, label, passages, open, onClose }: ReviseS
         onClosed={clearIfDecided}
         footer={<Verdict outdated={outdated} onDecide={decide} />}
       >
-        <QuotationMarkers text={proposal.body} passages={passages} />
         <Comparison
           current={section.body}
           other={proposal.body}
           otherTitle={t('revise.proposed')}
+          passages={passages}
         />
       </Sheet>
     );
@@ -74,20 +73,12 @@ export function ReviseSheet({ section, label, passages, open, onClose }: ReviseS
       <Sheet {...sheet} height={0.9} footer={stop}>
         <View>
           <SideBySide
-            left={
-              <Text variant="caption" className="text-ink">
-                {t('revise.current')}
-              </Text>
-            }
-            right={
-              <Text variant="caption" className="text-ink">
-                {t('revise.proposed')}
-              </Text>
-            }
+            left={<ColumnTitle title={t('revise.current')} text={section.body} />}
+            right={<ColumnTitle title={t('revise.proposed')} />}
           />
           <SideBySide
             left={<Prose text={section.body} passages={passages} />}
-            right={<LiveReply requestKey={request.key} />}
+            right={<LiveReply requestKey={request.key} passages={passages} />}
           />
         </View>
       </Sheet>
@@ -108,6 +99,7 @@ export function ReviseSheet({ section, label, passages, open, onClose }: ReviseS
       }
     >
       <AssistantNotice blocked={request.blocked} error={request.error} />
+      {request.blocked === 'offline' && <Text variant="meta">{t('revise.offline')}</Text>}
       <InstructionForm
         value={instruction}
         error={instruction.trim() ? error?.issues[0]?.message : undefined}

@@ -48,7 +48,7 @@ export const SectionCard = memo(function SectionCard({ onOpen, ...field }: Secti
         <Tappable
           aria-label={t('revise.action', { label })}
           className="flex-row items-center gap-2 rounded-xl"
-          onPress={() => onOpen('revise', { revisingId: section.id })}
+          onPress={() => onOpen('revise', { sectionId: section.id })}
         >
           <Icon as={Sparkles} size={16} color="assistant" />
           <Text className="text-sm font-semibold text-assistant-text">{t('revise.title')}</Text>

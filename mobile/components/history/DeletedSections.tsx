@@ -1,11 +1,11 @@
 import { LIMITS, type Section, type SermonDoc } from '@tertius/core/schemas';
-import { shorten } from '@tertius/core/text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Sheet, Text } from '@/components/ui';
 import { useEdit } from '@/hooks/editor/useEdit';
+import { openingWords } from '@/lib/openingWords';
 import { idsOf } from '@/lib/sectionChanges';
 import { toast } from '@/lib/toast';
 
@@ -45,7 +45,7 @@ export function DeletedSections({ doc, full }: { doc: SermonDoc; full: boolean }
             <Text variant="caption">{t(`kind.${section.kind}`)}</Text>
             {section.heading ? <Text variant="cardTitle">{section.heading}</Text> : null}
             <Text numberOfLines={5} className="text-[15px]">
-              {shorten(section.body, 600)}
+              {openingWords(section.body)}
             </Text>
             <View className="flex-row flex-wrap items-center justify-between gap-2">
               <Text variant="meta">{t('words', { count: section.wordCount })}</Text>

@@ -13,11 +13,12 @@ import { VersionList, writtenAt } from './VersionList';
 interface HistorySheetProps {
   section: Section;
   label: string;
+  passages: string | null;
   open: boolean;
   onClose: () => void;
 }
 
-export function HistorySheet({ section, label, open, onClose }: HistorySheetProps) {
+export function HistorySheet({ section, label, passages, open, onClose }: HistorySheetProps) {
   const { t } = useTranslation(['editor', 'common']);
   const edit = useEdit();
   const [chosen, setChosen] = useState<Version | null>(null);
@@ -56,6 +57,7 @@ export function HistorySheet({ section, label, open, onClose }: HistorySheetProp
             current={section.body}
             other={chosen.body}
             otherTitle={t('history.earlier')}
+            passages={passages}
           />
         ) : (
           <VersionList section={section} onChoose={setChosen} />

@@ -1,5 +1,5 @@
 import type { Section, Version } from '@tertius/core/schemas';
-import { countWords, shorten } from '@tertius/core/text';
+import { countWords } from '@tertius/core/text';
 import { format } from 'date-fns/format';
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { Problem } from '@/components/documents/Problem';
 import { Badge, Button, EmptyState, Skeleton, Tappable, Text } from '@/components/ui';
 import { useVersions } from '@/hooks/editor/useVersions';
+import { openingWords } from '@/lib/openingWords';
 
 const PAGE = 20;
 
@@ -26,7 +27,7 @@ function VersionRow({ version, onPress }: { version: Version; onPress: () => voi
         />
       </View>
       <Text numberOfLines={3} className="text-[15px]">
-        {shorten(body, 400)}
+        {openingWords(body)}
       </Text>
       <Text variant="meta">{t('words', { count: countWords(body) })}</Text>
     </Tappable>

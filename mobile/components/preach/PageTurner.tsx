@@ -21,8 +21,8 @@ export function PageTurner({ previous, next, onFinish }: PageTurnerProps) {
   const otherMode = usePreachingLook(({ mode }) => (mode === 'outline' ? 'manuscript' : 'outline'));
 
   function finish() {
+    delivery.finish();
     onFinish();
-    delivery.restart();
   }
 
   return (

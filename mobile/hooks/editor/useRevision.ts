@@ -1,20 +1,15 @@
-import type { OutlineContent, Section } from '@tertius/core/schemas';
-import { useState } from 'react';
+import type { Section } from '@tertius/core/schemas';
 import { useAssistantRequest } from '@/hooks/assistant';
 import { writeByHand } from '@/lib/sectionChanges';
+import { useProposals, type Proposal } from '@/stores/proposals';
 import { useEdit } from './useEdit';
-
-interface Proposal {
-  body: string;
-  outline: OutlineContent | undefined;
-  baseBody: string;
-}
 
 /** Asks the assistant for another version of a section. Nothing is written until it is accepted. */
 export function useRevision(section: Section) {
   const request = useAssistantRequest('revise', section.id);
   const edit = useEdit();
-  const [proposal, setProposal] = useState<Proposal | null>(null);
+  const proposal = useProposals((proposals) => proposals[section.id]);
+  const setProposal = (next: Proposal | null) => useProposals.setState({ [section.id]: next });
 
   async function propose(instruction: string) {
     const outcome = await request.send(instruction);
