@@ -6,8 +6,7 @@ import {
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Problem } from '@/components/documents/Problem';
-import { Button } from '@/components/ui';
+import { Button, Problem } from '@/components/ui';
 import { useAccountForm } from '@/hooks/account/useAccountForm';
 import { useServices } from '@/hooks/useServices';
 import { goBack } from '@/lib/goBack';

@@ -9,11 +9,10 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import Type from 'lucide-react-native/icons/type';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, OptionRow, Segments } from '@/components/ui';
+import { Button, OptionRow, Problem, Segments } from '@/components/ui';
 import { useExport } from '@/hooks/documents/useExport';
-import { Problem } from './Problem';
 
 const ICONS = { pdf: FileText, docx: FilePen, txt: Type, clipboard: Copy, share: Share };
 
@@ -49,28 +48,29 @@ export function ExportChoices({ sermonId, active, onDone }: ExportChoicesProps) 
         value={content}
         onChange={setContent}
       />
-      {failure && (
-        <Problem message={failure.message}>
-          {failure.textWouldWork && (
-            <Button
-              label={t('export.textInstead')}
-              variant="outline"
-              size="sm"
-              onPress={() => choose('txt')}
-            />
-          )}
-        </Problem>
-      )}
       {EXPORT_FORMATS.map((choice) => (
-        <OptionRow
-          key={choice}
-          icon={ICONS[choice]}
-          label={t(`export.choice.${choice}`)}
-          hint={hintOf(choice)}
-          loading={running === choice}
-          disabled={mustWait(choice)}
-          onPress={() => choose(choice)}
-        />
+        <Fragment key={choice}>
+          {failure?.choice === choice && (
+            <Problem message={failure.message}>
+              {failure.textWouldWork && (
+                <Button
+                  label={t('export.textInstead')}
+                  variant="outline"
+                  size="sm"
+                  onPress={() => choose('txt')}
+                />
+              )}
+            </Problem>
+          )}
+          <OptionRow
+            icon={ICONS[choice]}
+            label={t(`export.choice.${choice}`)}
+            hint={hintOf(choice)}
+            loading={running === choice}
+            disabled={mustWait(choice)}
+            onPress={() => choose(choice)}
+          />
+        </Fragment>
       ))}
     </>
   );

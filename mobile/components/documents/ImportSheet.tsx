@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Field, OptionRow, Sheet } from '@/components/ui';
+import { Button, Field, OptionRow, Problem, Sheet } from '@/components/ui';
 import { useImport } from '@/hooks/documents/useImport';
 import { useOnline } from '@/hooks/useOnline';
-import { Problem } from './Problem';
 
 interface ImportSheetProps {
   open: boolean;

@@ -1,7 +1,6 @@
 import { countCharacters } from '@tertius/core/text';
 import { useTranslation } from 'react-i18next';
-import { Problem } from '@/components/documents/Problem';
-import { Button } from '@/components/ui';
+import { Button, Problem } from '@/components/ui';
 import type { Autosave } from '@/hooks/editor/useAutosave';
 
 /** Why a field's text is not saved. It draws nothing while all is well. */

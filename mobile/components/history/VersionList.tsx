@@ -5,8 +5,7 @@ import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Problem } from '@/components/documents/Problem';
-import { Badge, Button, EmptyState, Skeleton, Tappable, Text } from '@/components/ui';
+import { Badge, Button, EmptyState, Problem, Skeleton, Tappable, Text } from '@/components/ui';
 import { useVersions } from '@/hooks/editor/useVersions';
 import { openingWords } from '@/lib/openingWords';
 

@@ -13,6 +13,7 @@ export { LengthSlider } from './LengthSlider';
 export { MenuSheet, type MenuItem } from './MenuSheet';
 export { OptionRow } from './OptionRow';
 export { Pill } from './Pill';
+export { Problem } from './Problem';
 export { Screen } from './Screen';
 export { ScreenHeader } from './ScreenHeader';
 export { SearchField } from './SearchField';

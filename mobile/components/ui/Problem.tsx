@@ -1,7 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Text } from '@/components/ui';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 /** Says what went wrong and stays to be read, with a way forward beneath it. */
 export function Problem({ message, children }: { message: string; children?: ReactNode }) {
