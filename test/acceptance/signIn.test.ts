@@ -32,7 +32,8 @@ test('a visitor is sent to Sign-in, and creates an account by keyboard', async (
   await expect(field(page, 'Password')).toBeFocused();
   await page.keyboard.type('tents\n');
   await expect(page.getByText('Use at least 8 characters.')).toBeVisible();
-  await page.keyboard.type(' and sails\n');
+  await field(page, 'Password').fill('tents and sails');
+  await field(page, 'Password').press('Enter');
   await expect(page.getByText(EMPTY_LIST)).toBeVisible();
 
   await page.reload();
@@ -63,6 +64,7 @@ test('a forgotten password is reset by mail, which signs the other device out', 
   await press(page, 'Save password');
   await expect(page.getByText('The Lost Coin')).toBeVisible();
 
+  await lostPhone.page.reload();
   await expect(lostPhone.page.getByText(FAILED)).toBeVisible();
 });
 

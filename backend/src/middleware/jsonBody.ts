@@ -14,11 +14,10 @@ export function parseJsonBodies(app: App): void {
     'application/json',
     { parseAs: 'string' },
     (request, body, done) => {
-      // Many clients name a content type on calls that have no body.
-      if (body === '') return done(null, undefined);
       const refusal = checkShape(body);
-      if (refusal) return done(refusal);
-      void parse(request, body, done);
+      // Many clients name a content type on calls that have no body, and that is no fault.
+      if (refusal || body === '') done(refusal);
+      else void parse(request, body, done);
     },
   );
 }

@@ -16,6 +16,7 @@ export function connectDatabase(url: string) {
     connectionString: url,
     connectionTimeoutMillis: 15_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
   });
   surviveLostConnections(pool);
   return drizzle(pool, { casing: 'snake_case' });

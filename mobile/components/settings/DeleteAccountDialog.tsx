@@ -28,7 +28,10 @@ export function DeleteAccountDialog({ userId, onClose }: { userId: string; onClo
       confirmDisabled={typed.trim() !== WORD}
       loading={deletion.isPending}
       onConfirm={() => deletion.mutate()}
-      onClose={onClose}
+      onClose={() => {
+        // Once the request has gone, Cancel could only pretend to stop it.
+        if (!deletion.isPending) onClose();
+      }}
     >
       {Platform.OS === 'ios' && <Text variant="meta">{t('deleteAccount.apple')}</Text>}
       <Field

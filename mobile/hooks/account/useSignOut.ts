@@ -24,6 +24,8 @@ export function useSignOut() {
         () => resolve(false),
       );
     });
+    // The preacher may have gone back to typing during that wait.
+    library.flush();
     const { waiting, notices } = library.status();
     const unsynced = waiting + notices.filter((notice) => 'words' in notice).length;
     return synced && unsynced === 0 ? null : { unsynced };

@@ -94,7 +94,10 @@ export function createSessionKeeper(
 
 /** Nothing takes the sermon off the screen while it is being preached. */
 function afterPreaching(action: () => void) {
-  if (!usePulpit.getState().active) return action();
+  if (!usePulpit.getState().active) {
+    action();
+    return;
+  }
   const unsubscribe = usePulpit.subscribe(({ active }) => {
     if (active) return;
     unsubscribe();

@@ -4,7 +4,13 @@ const KEY = 'token';
 
 export const tokenStorage: TokenStorage = {
   read: () => Promise.resolve(localStorage.getItem(KEY)),
-  write: (value) => Promise.resolve(localStorage.setItem(KEY, value)),
-  clear: () => Promise.resolve(localStorage.removeItem(KEY)),
+  write: (value) => {
+    localStorage.setItem(KEY, value);
+    return Promise.resolve();
+  },
+  clear: () => {
+    localStorage.removeItem(KEY);
+    return Promise.resolve();
+  },
   watch: (listener) => window.addEventListener('storage', listener),
 };
