@@ -30,10 +30,19 @@ interface Layout {
   wordsOfChrist?: number[][];
 }
 
-/** The module system keeps a book once it has loaded. An unknown book has no verses. */
+const loaded = new Map<string, readonly BibleVerse[]>();
+let layouts: Record<string, Layout> | undefined;
+
+/** An unknown book has no verses. */
 export async function loadBook(name: string): Promise<readonly BibleVerse[]> {
-  const file = await BOOK_FILES[findBook(name)?.osis ?? '']?.();
-  return file?.default ?? [];
+  const loadFile = BOOK_FILES[findBook(name)?.osis ?? ''];
+  if (loadFile && !loaded.has(name)) loaded.set(name, (await loadFile()).default);
+  return loaded.get(name) ?? [];
+}
+
+async function loadLayout(book: string, chapter: number): Promise<Layout> {
+  layouts ??= (await import('../../data/kjv-layout.json')).default;
+  return layouts[`${book} ${chapter}`] ?? {};
 }
 
 /** Gives only the verses of the range that exist. */
@@ -51,13 +60,12 @@ export async function loadPassage(references: readonly PassageRef[]): Promise<Bi
 
 /** Rejects with a RangeError when there is no such chapter. */
 export async function loadChapter(book: string, chapter: number): Promise<Chapter> {
-  const [verses, file] = await Promise.all([
+  const [verses, layout] = await Promise.all([
     loadVerses({ book, chapter, verseStart: 1, verseEnd: Infinity }),
-    import('../../data/kjv-layout.json'),
+    loadLayout(book, chapter),
   ]);
   if (verses.length === 0) throw new RangeError(`The KJV has no ${book} ${chapter}`);
-  const layouts: Record<string, Layout> = file.default;
-  const layout = layouts[`${book} ${chapter}`] ?? {};
+
   const { paragraphs = [], headings = [], wordsOfChrist = [] } = layout;
   return {
     book,

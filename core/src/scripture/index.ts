@@ -11,7 +11,7 @@ export { citedName, formatReference, formatReferences } from './format';
 export { checkQuotations } from './quotations/checkQuotations';
 export { overlaps, referenceTo } from './ranges';
 export { findReferences } from './references/findReferences';
-export { parseReference, type ParsedReference } from './references/parseReference';
+export { parseReference, passagesOf, type ParsedReference } from './references/parseReference';
 export { findMatches, searchBible } from './search';
 export type { BibleVerse, FoundReference, ScriptureCheck, TextRange } from './types';
 export type { ComparedPart } from './mending/compare';

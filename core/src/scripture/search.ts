@@ -67,9 +67,10 @@ export async function searchBible(query: string): Promise<BibleVerse[]> {
       const row = rows.get(at) ?? -1;
       const line = lines[row] ?? '';
       const verse = verses[row];
-      if (!verse || !beginnings.every((term) => line.includes(term))) continue;
+      if (!verse) continue;
       if (line.includes(wholePhrase)) exact.push(verse);
-      else (line.includes(phrase) ? begun : scattered).push(verse);
+      else if (line.includes(phrase)) begun.push(verse);
+      else if (beginnings.every((term) => line.includes(term))) scattered.push(verse);
     }
   }
   return exact.concat(begun, scattered);

@@ -21,6 +21,8 @@ describe('a typed reference', () => {
     ['Philemon', 'Philemon 1:1-25'],
     ['3 John', '3 John 1:1-14'],
     ['Rom. viii. 28', 'Romans 8:28'],
+    ['GALATIANS, vi. 2.', 'Galatians 6:2'],
+    ['Galatians, v. 22', 'Galatians 5:22'],
     ['Luke v. 8', 'Luke 5:8'],
     ['PS. CXIX. 105', 'Psalm 119:105'],
     ['Ps.l.15', 'Psalm 50:15'],

@@ -1,4 +1,5 @@
 import type { ComparedPart } from '@tertius/core/scripture';
+import { useTranslation } from 'react-i18next';
 import { Text as Span, View } from 'react-native';
 import { Text } from '@/components/ui';
 
@@ -15,6 +16,8 @@ interface ComparedTextProps {
 }
 
 export function ComparedText({ label, side, parts }: ComparedTextProps) {
+  const { t } = useTranslation('scripture');
+  const words = parts.flatMap(({ text, differs }) => (differs ? [text] : [])).join('; ');
   return (
     <View className={`grow basis-64 gap-1 border-l-[3px] pl-3 ${SIDES[side].box}`}>
       <Text variant="caption">{label}</Text>
@@ -29,6 +32,12 @@ export function ComparedText({ label, side, parts }: ComparedTextProps) {
           ),
         )}
       </Text>
+      {/* A screen reader does not speak the marks. */}
+      {words !== '' && (
+        <Text className="absolute bottom-0 h-px w-px overflow-hidden">
+          {t('review.differences', { words })}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,11 +1,32 @@
+import type { KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Text as Span, type TextProps } from 'react-native';
+import { Platform, Text as Span } from 'react-native';
 
-// Inside a sentence, TalkBack reaches only links, and a browser gives the keyboard only to buttons.
-const ROLE = Platform.OS === 'web' ? 'button' : 'link';
+interface ReferenceLinkProps {
+  className: string;
+  children: string;
+  onPress: () => void;
+}
 
-export function ReferenceLink({ className, ...props }: TextProps) {
-  return <Span role={ROLE} {...props} className={`text-primary-strong underline ${className}`} />;
+const IN_BROWSER = Platform.OS === 'web';
+
+/** Not a button, because a browser would break the line between a button and its opening bracket. */
+export function ReferenceLink({ className, children, onPress }: ReferenceLinkProps) {
+  function onKeyDown(event: KeyboardEvent) {
+    if (event.key !== 'Enter') return;
+    event.preventDefault();
+    onPress();
+  }
+  return (
+    <Span
+      role="link"
+      onPress={onPress}
+      {...(IN_BROWSER && { onKeyDown })}
+      className={`text-primary-strong underline ${className}`}
+    >
+      {children}
+    </Span>
+  );
 }
 
 interface VerifyMarkerProps {
@@ -21,7 +42,8 @@ export function VerifyMarker({ reference, fontSize, onPress }: VerifyMarkerProps
     <>
       {' '}
       <Span
-        role={ROLE}
+        // Inside a sentence, TalkBack reaches only links.
+        role={IN_BROWSER ? 'button' : 'link'}
         aria-label={t('verifyReference', { reference })}
         onPress={onPress}
         className="rounded-md bg-amber font-semibold not-italic text-on-gold web:leading-normal"

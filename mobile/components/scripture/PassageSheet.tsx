@@ -1,10 +1,9 @@
 import type { PassageRef } from '@tertius/core/schemas';
-import { formatReferences, loadPassage } from '@tertius/core/scripture';
-import { setStringAsync } from 'expo-clipboard';
+import { formatReferences } from '@tertius/core/scripture';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { Button, Sheet } from '@/components/ui';
-import { toast } from '@/lib/toast';
+import { copyPassage } from '@/lib/bible/copyPassage';
 import { PassageText } from './PassageText';
 
 interface PassageSheetProps {
@@ -15,28 +14,19 @@ interface PassageSheetProps {
 
 export function PassageSheet({ references, open, onClose }: PassageSheetProps) {
   const { t } = useTranslation('scripture');
-  const title = formatReferences(references);
 
-  async function copy() {
-    const copied = await loadPassage(references)
-      .then((verses) =>
-        setStringAsync(`“${verses.map(({ text }) => text).join(' ')}” (${title}, KJV)`),
-      )
-      .catch(() => false);
+  function copy() {
     onClose();
-    if (copied) toast.success(t('copied'));
-    else toast.error(t('copyFailed'));
+    void copyPassage(references);
   }
 
   return (
     <Sheet
       open={open}
       onClose={onClose}
-      title={title}
+      title={formatReferences(references)}
       subtitle={t('translation')}
-      footer={
-        <Button label={t('copy')} icon={Copy} variant="outline" onPress={() => void copy()} />
-      }
+      footer={<Button label={t('copy')} icon={Copy} variant="outline" onPress={copy} />}
     >
       <PassageText references={references} fontSize={18} />
     </Sheet>

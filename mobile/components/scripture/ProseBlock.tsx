@@ -27,13 +27,16 @@ function Words({ block, source, checks, serif, fontSize, onPress }: ProseBlockPr
   const links = checks
     .map((check) => ({ ...check.citation, check }))
     .sort((a, b) => a.start - b.start);
-  const marked = checks.filter(
-    ({ verify, end }) => verify && end > block.start && end <= block.end,
-  );
-  // Cutting at each marker's offset leaves a piece for the marker to follow.
-  const cuts = marked.map(({ end }) => ({ start: 0, end }));
+  // Each marker follows the punctuation after its check. Cutting there leaves it a piece to follow.
+  const markers = checks
+    .filter(({ verify, end }) => verify && end > block.start && end <= block.end)
+    .map((check) => ({
+      start: 0,
+      end: check.end + source.slice(check.end, block.end).search(/[^.,;:!?)]|$/),
+      check,
+    }));
   const pieces = splitSpans(
-    splitSpans(block.spans, cuts).map(({ span }) => span),
+    splitSpans(block.spans, markers).map(({ span }) => span),
     links,
   );
 
@@ -49,11 +52,11 @@ function Words({ block, source, checks, serif, fontSize, onPress }: ProseBlockPr
         ) : (
           <Span className={className}>{span.text}</Span>
         )}
-        {marked
+        {markers
           .filter(({ end }) => end > span.start && end <= next)
-          .map((check) => (
+          .map(({ check }, order) => (
             <VerifyMarker
-              key={check.start}
+              key={order}
               reference={source.slice(check.citation.start, check.citation.end)}
               fontSize={fontSize}
               onPress={() => onPress(check)}

@@ -1,2 +1,2 @@
 export { usePassage } from './usePassage';
-export { useQuotations, useReview, type Finding } from './useQuotations';
+export { quotationsQuery, useQuotations, useReview, type Finding } from './useQuotations';

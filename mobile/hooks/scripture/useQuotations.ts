@@ -1,7 +1,7 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import {
   checkQuotations,
-  parseReference,
+  passagesOf,
   reviewQuotation,
   type Run,
   type ScriptureCheck,
@@ -17,18 +17,19 @@ export interface Finding {
   checks: readonly ScriptureCheck[];
 }
 
-/** While changed text is being checked, `data` is still the last result, with the text that it was for. */
-export function useQuotations({ text, earlier }: Omit<Run, 'start'>, passages?: string | null) {
-  return useQuery({
+export const quotationsQuery = ({ text, earlier }: Omit<Run, 'start'>, passages?: string | null) =>
+  queryOptions({
     ...BUNDLED_QUERY,
     queryKey: queryKeys.feature('scripture', 'checks', text, passages, earlier),
-    queryFn: async () => {
-      const main = parseReference(passages ?? '');
-      return { text, checks: await checkQuotations(text, main.ok ? main.references : [], earlier) };
-    },
-    placeholderData: keepPreviousData,
+    queryFn: async () => ({
+      text,
+      checks: await checkQuotations(text, passagesOf(passages), earlier),
+    }),
   });
-}
+
+/** While changed text is being checked, `data` is still the last result, with the text that it was for. */
+export const useQuotations = (...subject: Parameters<typeof quotationsQuery>) =>
+  useQuery({ ...quotationsQuery(...subject), placeholderData: keepPreviousData });
 
 export const useReview = ({ text, check, checks }: Finding) =>
   useQuery({

@@ -13,9 +13,14 @@ export interface Mention extends TextRange {
 const ORDINAL = String.raw`(?:(1st|2nd|3rd|4th|[23]d(?= )|[1-4])(\.?) {0,2}|(i{1,3}|first|second|third)(?:(\.) ?| {1,2}|(?=cor|th[es]|tim|pet|john|jn|sam|ki|kg|chr)))`;
 const NAME = String.raw`(?:(?:st|saint)\.? )?(songs? of (?:songs?|sol[a-z]*)|s\.? of s(?:ol)?|acts of the apostles|[a-z]{2,16})`;
 const NUMBER_AHEAD = String.raw`(?= {0,3}\d|\b,? {0,3}(?:ch[a-z]{0,6}|v[a-z]{0,5})\.? {0,2}(?:\d|[ivxlc]{1,8}\b)|(?: {1,3}|\b)[ivxlc]{1,8}\b| (?:ch|v)[a-z]{0,6}\.? ?\d)`;
-const IN_PROSE = new RegExp(String.raw`\b${ORDINAL}?${NAME}\.?${NUMBER_AHEAD}`, 'gi');
+// Old sermons print "Galatians, vi. 2".
+const OLD_COMMA = String.raw`,(?= [ivxlc]{1,8}\. ?\d)`;
+const IN_PROSE = new RegExp(
+  String.raw`\b${ORDINAL}?${NAME}\.?(?:${OLD_COMMA}|${NUMBER_AHEAD})`,
+  'gi',
+);
 const TYPED = new RegExp(
-  String.raw`\b${ORDINAL}?${NAME}\.?(?:${NUMBER_AHEAD}|[:,](?= ?\d+\b(?! ?[a-z]{2}))|(?= ?(?:;|$)))`,
+  String.raw`\b${ORDINAL}?${NAME}\.?(?:${OLD_COMMA}|${NUMBER_AHEAD}|[:,](?= ?\d+\b(?! ?[a-z]{2}))|(?= ?(?:;|$)))`,
   'gi',
 );
 const NUMBERING_WORD =

@@ -57,3 +57,9 @@ export function parseReference(typed: string): ParsedReference {
   }
   return { ok: true, references };
 }
+
+/** For a stored reference, where there is nobody to show a message to. */
+export function passagesOf(text: string | null | undefined): PassageRef[] {
+  const parsed = text ? parseReference(text) : null;
+  return parsed?.ok ? parsed.references : [];
+}
