@@ -3,7 +3,7 @@ import { sizeOf, VERSE_TOTAL, type Span } from '../../core/src/study/spans';
 import type { NavesTopic } from '../../core/src/study/topics';
 import { countVerses, similarity, type Features, type Similarity } from './similarity';
 
-const LONGEST_RANGE = 16;
+const LONGEST_RANGE = 22;
 
 /** Verses in the same group are alike by its weight, less when they come as part of a long range. */
 function sharedGroups(groups: readonly { spans: readonly Span[]; weight: number }[]): Similarity {
@@ -25,6 +25,9 @@ export const sharedSubtopics = (topics: readonly NavesTopic[]) =>
       subtopics.map(({ spans }) => ({ spans, weight: (spans.length + 30) ** -0.35 })),
     ),
   );
+
+export const sharedThemes = (themes: readonly Span[][]) =>
+  sharedGroups(themes.map((spans) => ({ spans, weight: 1 })));
 
 /** Nave lists each New Testament quotation, followed by its sources. */
 export function quotations(topics: readonly NavesTopic[], firstOfNewTestament: number): Similarity {

@@ -14,6 +14,8 @@ export interface LexiconEntry extends Headword {
   definition: string;
   /** Strong's list of the KJV's renderings. A few entries have none. */
   renderings: string;
+  /** The commonest of them as they stand in the text, with how often. */
+  commonest: { word: string; count: number }[];
 }
 
 type LexiconFile = () => Promise<{ default: string[] }>;
@@ -46,12 +48,14 @@ export async function headwordOf(id: string): Promise<Headword | null> {
 }
 
 export async function lexiconEntry(id: string): Promise<LexiconEntry | null> {
-  const [headword, [pronunciation = '', definition = '', renderings = '']] = await Promise.all([
-    headwordOf(id),
-    readFields('meanings', id),
-  ]);
+  const [headword, [pronunciation = '', definition = '', renderings = '', counts = '']] =
+    await Promise.all([headwordOf(id), readFields('meanings', id)]);
   // Strong calls Aramaic "Chaldee".
   const semitic = definition.startsWith('(Chaldee)') ? 'Aramaic' : 'Hebrew';
   const language = id.startsWith('G') ? 'Greek' : semitic;
-  return headword && { ...headword, language, pronunciation, definition, renderings };
+  const commonest = Array.from(counts.matchAll(/([^,]+):(\d+)/g), ([, word = '', count]) => ({
+    word,
+    count: Number(count),
+  }));
+  return headword && { ...headword, language, pronunciation, definition, renderings, commonest };
 }

@@ -60,7 +60,7 @@ async function tellingWords(refs: readonly PassageRef[]): Promise<WordNote[]> {
 
 async function relatedPassages(refs: readonly PassageRef[], limit: number) {
   const ranked = (await Promise.all(refs.slice(0, MAX_CHAPTERS).map(relatedTo)))
-    .flatMap((list) => list.map((ref, rank) => ({ ref, rank })))
+    .flatMap((list) => list.map(({ reference: ref }, rank) => ({ ref, rank })))
     .sort((a, b) => a.rank - b.rank);
   const chosen: PassageRef[] = [];
   for (const { ref } of ranked) {

@@ -1,4 +1,4 @@
-import { parseReference } from '../scripture';
+import { passagesOf } from '../scripture';
 import { stem, wordsIn } from './keywords';
 import { spanOf, type Span } from './spans';
 
@@ -14,10 +14,13 @@ const isFormOf = (listed: string, typed = '') =>
   typed.length >= listed.length &&
   stem(typed) === stem(listed);
 
+export const loadThemes = async () => (await import('../../data/study/themes.json')).default;
+
+export const spansOfTheme = ({ texts }: { texts: string }) => passagesOf(texts).map(spanOf);
+
 /** The themes that a text names, in the KJV's words or today's. */
 export async function themesIn(text: string): Promise<Theme[]> {
-  const file = await import('../../data/study/themes.json');
-  const phrases = file.default
+  const phrases = (await loadThemes())
     .flatMap((theme) =>
       [theme.name, ...theme.words.split(', ')].map((phrase) => ({ theme, words: wordsIn(phrase) })),
     )
@@ -32,9 +35,7 @@ export async function themesIn(text: string): Promise<Theme[]> {
     if (at < 0) continue;
     // Longer phrases go first and use up their words, so "fear of God" is not also "fear".
     typed.fill('', at, at + words.length);
-    const texts = parseReference(theme.texts);
-    if (!texts.ok) throw new Error(`${theme.name}: ${texts.message}`);
-    themes.push({ name: theme.name, spans: texts.references.map(spanOf) });
+    themes.push({ name: theme.name, spans: spansOfTheme(theme) });
   }
   return themes;
 }
