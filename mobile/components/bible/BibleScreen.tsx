@@ -4,7 +4,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StudySheet } from '@/components/study/StudySheet';
-import { Pill, Screen, ThemeScope } from '@/components/ui';
+import { Icon, Screen, Tappable, Text, ThemeScope } from '@/components/ui';
 import { useAskedPassages } from '@/hooks/bible/useAskedPassages';
 import { useReading } from '@/hooks/bible/useReading';
 import { useReadingTheme } from '@/hooks/bible/useReadingTheme';
@@ -24,12 +24,15 @@ export function BibleScreen() {
       <Screen edges={['top']}>
         <Reader reading={reading} asked={asked.flatMap(({ ranges }) => ranges)}>
           {origin && (
-            <Pill
-              icon={Undo2}
-              label={t('returnTo', { reference: formatReference(origin) })}
-              className="self-start"
+            <Tappable
               onPress={() => reading.open(origin)}
-            />
+              className="max-w-full flex-row items-center gap-2 self-center rounded-full bg-selected px-4 py-2"
+            >
+              <Icon as={Undo2} size={16} color="onSelected" />
+              <Text className="shrink text-sm font-semibold text-on-selected">
+                {t('returnTo', { reference: formatReference(origin) })}
+              </Text>
+            </Tappable>
           )}
           {selection && (
             <SelectionBar

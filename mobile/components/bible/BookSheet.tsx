@@ -1,10 +1,9 @@
 import type { PassageRef } from '@tertius/core/schemas';
 import { BOOKS, findBook, type Book } from '@tertius/core/scripture';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Segments, Sheet, Text } from '@/components/ui';
+import { Segments, Sheet, Text } from '@/components/ui';
 import { chapterName, wholeChapter, type ChapterPlace } from '@/lib/bible/places';
 import { TileGrid } from './TileGrid';
 
@@ -37,16 +36,7 @@ export function BookSheet({ open, onClose, place, onOpen }: BookSheetProps) {
       }}
       title={book?.name ?? t('books.title')}
       subtitle={book && t('books.chooseChapter')}
-      leading={
-        book && (
-          <IconButton
-            icon={ArrowLeft}
-            variant="fill"
-            label={t('books.all')}
-            onPress={() => setBook(undefined)}
-          />
-        )
-      }
+      onBack={book && (() => setBook(undefined))}
       height={0.9}
       scroll={false}
     >

@@ -2,19 +2,23 @@ import type { PassageRef } from '@tertius/core/schemas';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAndroidBack } from '@/hooks/bible/useAndroidBack';
+import { useChapter } from '@/hooks/bible/useChapter';
 import type { Reading } from '@/hooks/bible/useReading';
-import { ChapterPage } from './ChapterPage';
+import { Loaded } from './Loaded';
 import { ReaderToolbar } from './ReaderToolbar';
+import { VerseList } from './VerseList';
 
 interface ReaderProps {
   reading: Reading;
   asked?: readonly PassageRef[];
+  /** Choosing a sermon's text: a plain tap selects. */
   picking?: boolean;
   /** Floats over the foot of the page. */
   children: ReactNode;
 }
 
 export function Reader({ reading, asked = [], picking = false, children }: ReaderProps) {
+  const query = useChapter(reading.visit);
   const [floatingHeight, setFloatingHeight] = useState(0);
   useAndroidBack(reading.selection && reading.clear);
 
@@ -22,13 +26,18 @@ export function Reader({ reading, asked = [], picking = false, children }: Reade
     <>
       <ReaderToolbar place={reading.visit} onOpen={reading.open} />
       <View className="flex-1">
-        <ChapterPage
-          key={reading.visit.id}
-          reading={reading}
-          asked={asked}
-          picking={picking}
-          bottomInset={floatingHeight}
-        />
+        <Loaded query={query}>
+          {(chapter) => (
+            <VerseList
+              key={reading.visit.id}
+              chapter={chapter}
+              reading={reading}
+              asked={asked}
+              picking={picking}
+              bottomInset={floatingHeight}
+            />
+          )}
+        </Loaded>
         <View
           pointerEvents="box-none"
           onLayout={({ nativeEvent }) => setFloatingHeight(nativeEvent.layout.height)}

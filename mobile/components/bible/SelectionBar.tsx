@@ -45,11 +45,12 @@ export function SelectionBar({ selection, asked, onStudy, onClear }: SelectionBa
           variant="outline"
           icon={BookOpenText}
           label={t('selection.study')}
-          className="rounded-full"
+          className="gap-1.5 rounded-full border-0 bg-fill"
           onPress={onStudy}
         />
         <IconButton
           icon={Copy}
+          variant="fill"
           label={t('selection.copy')}
           onPress={() => void copyPassage([selection]).then((copied) => copied && onClear())}
         />

@@ -1,73 +1,84 @@
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import type { PassageRef } from '@tertius/core/schemas';
 import type { Chapter, ChapterVerse } from '@tertius/core/scripture';
 import { useScrollToTop } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { Platform, useWindowDimensions, View } from 'react-native';
+import { useKeptPlace } from '@/hooks/bible/useKeptPlace';
 import type { Reading } from '@/hooks/bible/useReading';
 import { includesVerse } from '@/lib/bible/selection';
+import { useReader } from '@/stores/reader';
 import { ChapterFooter, ChapterHeading } from './ChapterEnds';
 import { VerseRow } from './VerseRow';
 
-export interface VerseListProps {
+interface VerseListProps {
   chapter: Chapter;
   reading: Reading;
   asked: readonly PassageRef[];
-  /** A plain tap starts a selection too. */
   picking: boolean;
   /** Room under the last verse for whatever floats there. */
   bottomInset: number;
-  /** Read once: the verse to open at. */
-  firstVerse: () => number;
-  onTopVerse: (verse: number) => void;
 }
 
-const VIEWABILITY = { itemVisiblePercentThreshold: 50, minimumViewTime: 150 };
+/**
+ * A browser's Tab key and screen readers follow the order of elements, which recycling shuffles, so
+ * there the rest of the chapter is drawn after the first screen. Phones go by position.
+ */
+const DRAW_DISTANCE = Platform.select({ web: 100_000 });
 
-export function VerseList({
-  chapter,
-  reading,
-  asked,
-  picking,
-  bottomInset,
-  firstVerse,
-  onTopVerse,
-}: VerseListProps) {
-  const { selection, toggle, open } = reading;
-  const [opensAt] = useState(firstVerse);
-  const list = useRef<FlashListRef<ChapterVerse>>(null);
+export function VerseList({ chapter, reading, asked, picking, bottomInset }: VerseListProps) {
+  const { visit, selection, toggle, open } = reading;
+  const fontSize = useReader((reader) => reader.fontSize);
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+
+  const bookmark = useCallback(
+    (verse: number) => {
+      // Looking up a sermon's text does not move the preacher's own place.
+      if (!picking)
+        useReader.setState({ place: { book: visit.book, chapter: visit.chapter, verse } });
+    },
+    [visit, picking],
+  );
+  useEffect(() => bookmark(visit.verse), [bookmark, visit]);
+
+  const { list, placed, listProps } = useKeptPlace<ChapterVerse>(
+    visit.verse - 1,
+    `${width} ${fontScale} ${fontSize}`,
+    (index) => bookmark(index + 1),
+  );
   useScrollToTop(list);
 
-  function notePlace({ viewableItems }: { viewableItems: ViewToken<ChapterVerse>[] }) {
-    if (viewableItems.length > 0)
-      onTopVerse(Math.min(...viewableItems.map(({ item }) => item.verse)));
-  }
-
   return (
-    <FlashList
-      ref={list}
-      tabIndex={0}
-      data={chapter.verses}
-      initialScrollIndex={opensAt > 1 ? opensAt - 1 : undefined}
-      // Recycled rows fall out of order for the Tab key and for screen readers.
-      maxItemsInRecyclePool={0}
-      viewabilityConfig={VIEWABILITY}
-      onViewableItemsChanged={notePlace}
-      contentContainerStyle={{ paddingBottom: bottomInset }}
-      ListHeaderComponent={<ChapterHeading chapter={chapter} />}
-      ListFooterComponent={<ChapterFooter chapter={chapter} onOpen={open} />}
-      renderItem={({ item }) => (
-        <VerseRow
-          row={item}
-          selected={includesVerse(selection, item.verse)}
-          asked={asked.some((range) => includesVerse(range, item.verse))}
-          tapSelects={picking || selection !== null}
-          // Tab stops only in and beside a selection, so its actions are a few keys away.
-          tabStop={
-            !selection || [-1, 0, 1].some((step) => includesVerse(selection, item.verse + step))
-          }
-          onToggle={toggle}
-        />
-      )}
-    />
+    <View
+      className="flex-1"
+      style={{ opacity: placed ? 1 : 0 }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <FlashList
+        ref={list}
+        {...listProps}
+        tabIndex={0}
+        data={chapter.verses}
+        keyExtractor={({ verse }) => String(verse)}
+        drawDistance={DRAW_DISTANCE}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+        ListHeaderComponent={<ChapterHeading chapter={chapter} />}
+        ListFooterComponent={<ChapterFooter chapter={chapter} onOpen={open} />}
+        renderItem={({ item }) => (
+          <VerseRow
+            row={item}
+            selected={includesVerse(selection, item.verse)}
+            asked={asked.some((range) => includesVerse(range, item.verse))}
+            tapSelects={picking || selection !== null}
+            // Tab stops only in and beside a selection, so its actions are a few keys away.
+            tabStop={
+              !selection || [-1, 0, 1].some((step) => includesVerse(selection, item.verse + step))
+            }
+            onToggle={toggle}
+          />
+        )}
+      />
+    </View>
   );
 }

@@ -19,8 +19,6 @@ interface VerseRowProps {
   onToggle: (verse: number) => void;
 }
 
-const HOLD_MS = 300;
-
 /** Phones report a finger's press with its touches, and browsers with its pointer type. */
 const byFinger = ({ nativeEvent }: { nativeEvent: object }) =>
   'touches' in nativeEvent || ('pointerType' in nativeEvent && nativeEvent.pointerType === 'touch');
@@ -73,14 +71,13 @@ export const VerseRow = memo(function VerseRow({
         onAccessibilityAction={toggle}
         onAccessibilityTap={toggle}
         tabIndex={tabStop ? 0 : -1}
-        delayLongPress={HOLD_MS}
         onLongPress={toggle}
         onPress={press}
         className={`flex-row gap-2 border-l-[3px] py-2 pl-1 pr-3 web:select-none web:-outline-offset-2 ${selected ? 'border-primary bg-primary-tint' : 'border-transparent bg-page'}`}
       >
         <View className="items-center" style={{ minWidth: fontSize * 1.4 }}>
           <Text
-            className={`font-serif-bold ${asked ? 'text-assistant-text' : 'text-muted'}`}
+            className="font-serif-bold text-muted"
             style={{ fontSize: fontSize * 0.7, lineHeight }}
           >
             {verse}

@@ -10,6 +10,7 @@ import { TabIntro } from './TabIntro';
 
 export function RelatedTab({ passage, onRead, onLeave }: StudyTabProps) {
   const { t } = useTranslation('study');
+  const several = passage.verseEnd > passage.verseStart;
   return (
     <Loaded query={useRelated(passage)}>
       {(related) => (
@@ -21,8 +22,16 @@ export function RelatedTab({ passage, onRead, onLeave }: StudyTabProps) {
           ListEmptyComponent={
             <EmptyState icon={Link2Off} title={t('related.none')} message={t('related.noneHint')} />
           }
-          renderItem={({ item }) => (
-            <PassageCard references={[item]} onPress={() => onRead(item)} />
+          renderItem={({ item: { reference, verses } }) => (
+            <PassageCard
+              references={[reference]}
+              note={
+                several
+                  ? t('related.from', { count: verses.length, verses: verses.join(', ') })
+                  : undefined
+              }
+              onPress={() => onRead(reference)}
+            />
           )}
         />
       )}

@@ -1,10 +1,9 @@
 import type { PassageRef } from '@tertius/core/schemas';
 import { formatReference } from '@tertius/core/scripture';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Segments, Sheet } from '@/components/ui';
+import { Segments, Sheet } from '@/components/ui';
 import type { StudyLinks, StudyPage } from './pages';
 import { RelatedTab } from './RelatedTab';
 import { TopicPage } from './TopicPage';
@@ -37,7 +36,7 @@ function Layer({ covered, children }: { covered: boolean; children: ReactNode })
 }
 
 export function StudySheet({ passage, onRead, ...sheet }: StudySheetProps) {
-  const { t } = useTranslation(['study', 'common']);
+  const { t } = useTranslation('study');
   const [tab, setTab] = useState<(typeof TAB_NAMES)[number]>('words');
   const [pages, setPages] = useState<StudyPage[]>([]);
   const top = pages.at(-1);
@@ -60,16 +59,7 @@ export function StudySheet({ passage, onRead, ...sheet }: StudySheetProps) {
           ? t('word.number', { id: top.id })
           : t(top ? 'topics.source' : 'subtitle')
       }
-      leading={
-        top && (
-          <IconButton
-            icon={ArrowLeft}
-            variant="fill"
-            label={t('common:back')}
-            onPress={() => setPages(pages.slice(0, -1))}
-          />
-        )
-      }
+      onBack={top && (() => setPages(pages.slice(0, -1)))}
       height={0.9}
       scroll={false}
     >

@@ -78,8 +78,18 @@ export function WordPage({ id, onPage, onRead }: StudyLinks & { id: string }) {
               </Part>
               {entry.renderings !== '' && (
                 <Part caption={t('word.renderings')}>
-                  <Text selectable className="text-ink">
-                    {entry.renderings}
+                  <View className="flex-row flex-wrap gap-2 py-1">
+                    {entry.commonest.map((rendering) => (
+                      <Text
+                        key={rendering.word}
+                        className="rounded-lg bg-fill px-2.5 py-1 text-ink"
+                      >
+                        {t('word.rendering', rendering)}
+                      </Text>
+                    ))}
+                  </View>
+                  <Text selectable variant="meta">
+                    {t('word.allRenderings', { renderings: entry.renderings })}
                   </Text>
                 </Part>
               )}

@@ -1,8 +1,8 @@
 import type { PassageRef } from '@tertius/core/schemas';
-import { citedName, overlaps } from '@tertius/core/scripture';
+import { citedName, overlaps, passagesOf } from '@tertius/core/scripture';
 import { useMemo } from 'react';
 import { usePassageThreads } from '@/hooks/library';
-import { passagesOf, wholeChapter, type ChapterPlace } from '@/lib/bible/places';
+import { wholeChapter, type ChapterPlace } from '@/lib/bible/places';
 
 export interface AskedPassage {
   /** The thread's passage, in its canonical spelling. */

@@ -1,8 +1,7 @@
 import type { PassageRef } from '@tertius/core/schemas';
-import { citedName, overlaps } from '@tertius/core/scripture';
+import { citedName, overlaps, passagesOf } from '@tertius/core/scripture';
 import { useIsFocused } from 'expo-router';
 import { useSermons } from '@/hooks/library';
-import { passagesOf } from '@/lib/bible/places';
 
 /** The written sermons, newest first, whose text shares a verse with these passages. */
 export function usePreachedOn(references: readonly PassageRef[]) {

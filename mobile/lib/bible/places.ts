@@ -1,5 +1,5 @@
 import type { PassageRef } from '@tertius/core/schemas';
-import { BOOKS, citedName, parseReference, verseCount } from '@tertius/core/scripture';
+import { BOOKS, citedName, verseCount } from '@tertius/core/scripture';
 
 export interface ChapterPlace {
   book: string;
@@ -26,10 +26,4 @@ export function adjacentChapter(
   return neighbour
     ? { book: neighbour.name, chapter: step > 0 ? 1 : neighbour.verseCounts.length }
     : null;
-}
-
-/** The passages of a stored reference, such as a sermon's text or a thread's. */
-export function passagesOf(text: string): PassageRef[] {
-  const parsed = parseReference(text);
-  return parsed.ok ? parsed.references : [];
 }
