@@ -1,15 +1,22 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { haptics } from './haptics';
 
 export type ToastKind = 'success' | 'error' | 'info';
 
 const VISIBLE_MS = { success: 3000, info: 3000, error: 6000 };
+const READING_MS_PER_CHARACTER = 60;
 
 let latest: { kind: ToastKind; message: string; until: number } | undefined;
 
-function show(kind: ToastKind, message: string, visibilityTime = VISIBLE_MS[kind]) {
+function show(
+  kind: ToastKind,
+  message: string,
+  visibilityTime = Math.max(VISIBLE_MS[kind], message.length * READING_MS_PER_CHARACTER),
+) {
   latest = { kind, message, until: Date.now() + visibilityTime };
   Toast.show({ type: kind, text1: message, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export const toast = {

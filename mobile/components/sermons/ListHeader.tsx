@@ -24,8 +24,8 @@ export function ListHeader({ count, search, onSearch }: ListHeaderProps) {
   return (
     <LinearGradient colors={GRADIENTS.listHeader} style={{ paddingTop: top }}>
       <Column className="gap-4 p-5">
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-3">
+          <View className="grow">
             <Text
               variant="screenTitle"
               role="heading"

@@ -2,6 +2,7 @@ import { createAlertDialog } from '@gluestack-ui/core/alert-dialog/creator';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { haptics } from '@/lib/haptics';
 import { Button } from './Button';
 import { KeyboardAvoider } from './Keyboard';
@@ -50,6 +51,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
 
   useEffect(() => {
     if (open && destructive) haptics.medium();
@@ -63,7 +65,8 @@ export function ConfirmDialog({
           isOpen
           {...IN_PLACE}
           onClose={onClose}
-          className="flex-1 items-center justify-center p-5"
+          className="flex-1 items-center justify-center px-5"
+          style={{ paddingTop: top + 20, paddingBottom: bottom + 20 }}
         >
           <Dialog.Backdrop aria-hidden tabIndex={-1} className="absolute inset-0 bg-black/50" />
           <Dialog.Content

@@ -35,7 +35,8 @@ export function Screen({
         paddingBottom: edges.includes('bottom') ? insets.bottom : 0,
       }}
     >
-      {focused && <StatusBar style={dark || lightStatusBar ? 'light' : 'dark'} />}
+      {/* With no top inset, something else lies under the status bar and sets its style. */}
+      {focused && insets.top > 0 && <StatusBar style={dark || lightStatusBar ? 'light' : 'dark'} />}
       {children}
     </View>
   );

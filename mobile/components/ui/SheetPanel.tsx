@@ -13,7 +13,7 @@ import { Text } from './Text';
 export const SLIDE_MS = 220;
 const SLIDE = { duration: SLIDE_MS, easing: Easing.bezierFn(0.22, 1, 0.36, 1) };
 const HANDLE_HEIGHT = 24;
-const TOP_GAP = 56;
+const TOP_GAP = 64;
 
 export interface SheetPanelProps {
   open: boolean;
