@@ -3,7 +3,10 @@ import { samplePlan } from './samplePlan';
 import { answerAbout, outlineFrom, revisedBody, sectionBody, versesOf } from './sampleProse';
 import { sampleTurn } from './sampleTurn';
 
-const withOutline = (body: string) => ({ body, outline: outlineFrom(body) });
+const withOutline = (body: string) => ({
+  paragraphs: body.split('\n\n'),
+  outline: outlineFrom(body),
+});
 
 /** What an obedient model would send for a prompt, made from stock words and the real passage. */
 export function sampleReply(reading: Reading, lengthFactor: number): object {

@@ -37,8 +37,9 @@ test.each([
 });
 
 test.each([
-  ['an empty body', { body: ' \u0000 ', outline: [{ point: 'A', note: 'B' }] }],
-  ['no outline', { body: 'Words.', outline: [] }],
+  ['an empty body', { paragraphs: [' \u0000 '], outline: [{ point: 'A', note: 'B' }] }],
+  ['a stub for a body', { paragraphs: ['s1'], outline: [{ point: 'A', note: 'B' }] }],
+  ['no outline', { paragraphs: ['Word '.repeat(300)], outline: [] }],
 ])('a section with %s is invalid', async (_, reply) => {
   const desk = startWriting({ settings: { concurrency: 1 } });
   desk.model.script(plan(), reply, reply);

@@ -32,7 +32,7 @@ test('a model that writes short and then obeys exactly lands in the second refit
 test('what is still off after two refits is applied unpadded, and the reply says so', async () => {
   const desk = startWriting();
   const section = {
-    body: 'Grace is enough.',
+    paragraphs: Array(20).fill('Grace is enough.'),
     outline: [{ point: 'Grace', note: 'Say it slowly.' }],
   };
   desk.model.script(plan(), ...Array(40).fill(section));
@@ -43,8 +43,8 @@ test('what is still off after two refits is applied unpadded, and the reply says
       .sections()
       .slice(1)
       .map(({ body }) => body),
-  ).toEqual(Array(9).fill(section.body));
-  expect(summary).toContain('about 1 minute, against a target of 30');
+  ).toEqual(Array(9).fill(section.paragraphs.join('\n\n')));
+  expect(summary).toContain('about 4 minutes, against a target of 30');
 });
 
 test('a draft has one title, a full outline and only exact quotations', async () => {

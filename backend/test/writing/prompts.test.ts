@@ -158,3 +158,9 @@ test('notes in a script that costs many tokens stay whole, and so does the passa
     expect(tokensUsed(call)).toBeLessThanOrEqual(32_768);
   }
 });
+
+test('notes that the plan overlooks fall to the introduction alone', async () => {
+  const desk = await startWithDraft({ sermon: { notes: 'Margaret kept bees.' } });
+  const told = desk.model.calls.filter(({ prompt }) => prompt.includes(template('leftoverNotes')));
+  expect(told.map(({ prompt }) => /Its kind is (\w+)/.exec(prompt)[1])).toEqual(['introduction']);
+});

@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import { createAsk, type Ask } from './calls/ask';
 import type { LanguageModel } from './languageModel';
 import { createQuoter, type Quoter } from './scripture/quoter';
@@ -23,7 +22,6 @@ export async function runJob<Result>(
 ): Promise<Result> {
   const ended = new AbortController();
   const signal = AbortSignal.any([run.signal, ended.signal]);
-  setMaxListeners(settings.concurrency, signal);
   const transcript = createTranscript((delta) => {
     if (!signal.aborted) run.emit(delta);
   });

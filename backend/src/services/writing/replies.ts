@@ -3,8 +3,11 @@
 import { LIMITS, type OutlineContent } from '@tertius/core/schemas';
 import { cleanText, countCharacters, countWords, shorten } from '@tertius/core/text';
 import { z } from 'zod';
+import type { ReplySoFar } from './calls/replyReader';
 
 const hasWords = (text: string) => countWords(text) > 0;
+// Half the limit, which leaves room for the verses that the tokens stand for.
+const isOfSaneSize = (text: string) => countCharacters(text) <= LIMITS.body / 2;
 
 /** One plain line, with no Markdown marks and any reference token as a bare reference. */
 export const line = (limit = 400) =>
@@ -25,7 +28,7 @@ export const headingLine = line(LIMITS.heading).overwrite((text) =>
 export const prose = z
   .string()
   .refine(hasWords, 'Must not be empty.')
-  .refine((text) => countCharacters(text) <= LIMITS.body / 2, 'Is far too long.');
+  .refine(isOfSaneSize, 'Is far too long.');
 
 export const outlineEntries = z
   .array(z.object({ point: filledLine(), note: filledLine() }))
@@ -33,7 +36,25 @@ export const outlineEntries = z
   .overwrite((entries) => entries.slice(0, LIMITS.keyPoints))
   .meta({ maxItems: LIMITS.keyPoints });
 
-export const sectionReply = z.object({ body: prose, outline: outlineEntries });
+export const bodyOf = (paragraphs: string[]) => paragraphs.join('\n\n');
+
+export const bodySoFar = (soFar: ReplySoFar) =>
+  bodyOf([...soFar].flatMap(([path, text]) => (path.startsWith('paragraphs.') ? [text] : [])));
+
+/**
+ * A body comes as a list, since models count paragraphs far better than words, and a server that
+ * enforces schemas can hold them to the count.
+ */
+export function sectionReply(
+  fewestWords = 1,
+  count: { minItems?: number; maxItems?: number } = {},
+) {
+  const paragraphs = z
+    .array(z.string())
+    .refine((list) => countWords(bodyOf(list)) >= fewestWords, 'Write the section out in full.')
+    .refine((list) => isOfSaneSize(bodyOf(list)), 'Is far too long.');
+  return z.object({ paragraphs: paragraphs.meta(count), outline: outlineEntries });
+}
 
 export const OUTLINE_WORDS = 150;
 export const ANSWER_WORDS = 300;

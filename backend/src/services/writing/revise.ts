@@ -5,7 +5,15 @@ import { keyedSections } from './drafting/plan';
 import type { Job } from './job';
 import { draftBlock, requestBlocks, sermonBriefing } from './prompting/material';
 import { template } from './prompting/templates';
-import { filledTitle, OUTLINE_WORDS, sectionReply, titleOutline, toOutline } from './replies';
+import {
+  bodyOf,
+  bodySoFar,
+  filledTitle,
+  OUTLINE_WORDS,
+  sectionReply,
+  titleOutline,
+  toOutline,
+} from './replies';
 import { mainPassages, referencesIn, versesBlock } from './scripture/grounding';
 import type { ReviseInput } from './types';
 
@@ -57,10 +65,10 @@ export async function reviseSection(
       instructions,
       replyWords: words + OUTLINE_WORDS,
     }),
-    reply: sectionReply,
-    preview: async (soFar) => part.show(await quoter.preview(soFar.get('body'))),
+    reply: sectionReply(),
+    preview: async (soFar) => part.show(await quoter.preview(bodySoFar(soFar))),
   });
-  const body = await quoter.expand(reply.body);
+  const body = await quoter.expand(bodyOf(reply.paragraphs));
   part.finish(body);
   return { body, outline: toOutline(heading || (outline?.heading ?? ''), reply.outline) };
 }

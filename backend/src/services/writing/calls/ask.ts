@@ -39,7 +39,7 @@ export function createAsk(
   const throttled = createThrottle(settings.concurrency, timeoutMs, signal);
   const startDeadline = createDeadlines(timeoutMs);
 
-  async function receive(question: Question<unknown>, problem?: string) {
+  async function receive(question: Question<unknown>, underWay: () => void, problem?: string) {
     const prompt = question.prompt();
     const composed = composePrompt(prompt, settings.contextTokens, problem);
     const reply = { name: prompt.task, schema: replySchema(question.reply) };
@@ -52,6 +52,7 @@ export function createAsk(
       for await (const event of model.stream({ ...composed, reply, signal: callSignal })) {
         callSignal.throwIfAborted();
         deadline.heard();
+        underWay();
         if (event.type === 'finish') finish ??= event.reason;
         if (event.type !== 'text') continue;
         if ((characters += event.text.length) > composed.maxTokens * MAX_CHARACTERS_A_TOKEN) break;
@@ -72,9 +73,10 @@ export function createAsk(
 
   async function call<Reply>(
     question: Question<Reply>,
+    underWay: () => void,
     earlier?: Unusable,
   ): Promise<{ reply: Reply } | Unusable> {
-    const { finish, json, cause } = await receive(question, earlier?.problem);
+    const { finish, json, cause } = await receive(question, underWay, earlier?.problem);
     if (finish === 'filtered' || finish === 'refused') throw new WritingError(finish);
     if (finish !== 'stop') {
       return { failure: new WritingError('cut_off', { cause }), problem: 'It was cut off.' };
@@ -90,9 +92,9 @@ export function createAsk(
   return (question) => {
     // Kept outside the throttle, so that being turned away does not earn a second retry.
     let earlier: Unusable | undefined;
-    return throttled(async () => {
+    return throttled(async (underWay) => {
       for (;;) {
-        const outcome = await call(question, earlier);
+        const outcome = await call(question, underWay, earlier);
         if ('reply' in outcome) {
           await question.accept?.(outcome.reply);
           return outcome.reply;

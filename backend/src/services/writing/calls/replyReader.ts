@@ -1,6 +1,6 @@
 import { JSONParser } from '@streamparser/json';
 
-/** The strings of a reply so far, by path, such as `body` or `sections.2.heading`. */
+/** The strings of a reply so far, by path, such as `answer` or `sections.2.heading`. */
 export type ReplySoFar = ReadonlyMap<string, string>;
 
 /** Where the JSON starts, past any thinking, code fence or greeting; -1 until it does. */

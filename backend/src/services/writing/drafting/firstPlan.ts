@@ -86,6 +86,7 @@ function toPlan({ doc }: SermonInput, reply: PlanReply): Plan {
       ...sketch,
       image: images.indexOf(sketch.image.toLowerCase()) === index ? sketch.image : '',
       direction: '',
+      takesNotes: index === 0 && Boolean(doc.sermon.notes),
       words: budgets[index] ?? 0,
     },
   }));

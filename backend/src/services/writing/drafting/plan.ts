@@ -34,6 +34,8 @@ export interface Work extends Omit<z.infer<typeof sketchReply>, 'kind' | 'headin
   /** What to change, in a section that already has text. */
   direction: string;
   words: number;
+  /** Whether it must use any of the preacher's notes that the plan has overlooked. */
+  takesNotes?: boolean;
 }
 
 export interface PlannedSection extends KeyedSection {

@@ -4,13 +4,15 @@ import type { Block } from '../prompting/blocks';
 import type { Briefing } from '../prompting/compose';
 import { draftBlock } from '../prompting/material';
 import { template } from '../prompting/templates';
-import { OUTLINE_WORDS, sectionReply, toOutline } from '../replies';
+import { bodyOf, bodySoFar, OUTLINE_WORDS, sectionReply, toOutline } from '../replies';
 import { referencesIn, resolve, versesBlock } from '../scripture/grounding';
 import type { Checkpoint } from './checkpoint';
 import { wordsToAskFor } from './fit';
 import { planBlock, type Plan, type PlannedSection, type Work } from './plan';
 
 const PARAGRAPH_WORDS = 70;
+/** A reply with less of its budget than this is a stub, not a short section. */
+const STUB_SHARE = 0.1;
 
 /** What the calls for one plan share. */
 export interface Desk {
@@ -31,7 +33,7 @@ export function sectionsSoFar({ plan, checkpoint }: Desk): PlannedSection[] {
 
 function guidance(current: string, work: Work, isRefit: boolean): string {
   const count = countWords(current);
-  if (count === 0) return '';
+  if (count === 0) return work.takesNotes ? template('leftoverNotes') : '';
   if (!isRefit && work.direction) return template('rewrite');
   return template(count < work.words ? 'lengthen' : 'shorten', { count });
 }
@@ -53,13 +55,14 @@ export async function writeSection(
     { tag: 'current', content: await job.quoter.collapse(current), whole: true },
     planBlock('yours', [section]),
   ];
+  const paragraphs = Math.max(1, Math.round(words / PARAGRAPH_WORDS));
   const instructions = template('section', {
     key,
     kind,
     craft: template(`kinds/${kind}`),
     work: guidance(current, work, earlier !== undefined),
     words,
-    paragraphs: Math.max(2, Math.round(words / PARAGRAPH_WORDS)),
+    paragraphs,
   });
   const isFinished = (other: PlannedSection) =>
     other.kind !== 'title' &&
@@ -80,10 +83,14 @@ export async function writeSection(
       instructions,
       replyWords: words + OUTLINE_WORDS,
     }),
-    reply: sectionReply,
-    preview: (soFar) => preview?.(soFar.get('body')),
+    // A reference token may be a paragraph of its own.
+    reply: sectionReply(work.words * STUB_SHARE, {
+      minItems: paragraphs,
+      maxItems: paragraphs * 2,
+    }),
+    preview: (soFar) => preview?.(bodySoFar(soFar)),
     async accept(reply) {
-      const body = await job.quoter.expand(reply.body);
+      const body = await job.quoter.expand(bodyOf(reply.paragraphs));
       const nearer =
         earlier && missOf(earlier.body) < missOf(body)
           ? earlier

@@ -15,7 +15,7 @@ const CUT = ' […]';
 
 /** Errs high: English runs to about four characters a token, and other scripts to far fewer. */
 export function estimateTokens(text: string): number {
-  return Math.ceil(text.length / 3.6 + (Buffer.byteLength(text) - text.length) * 0.6);
+  return Math.ceil(text.length / 3.5 + (Buffer.byteLength(text) - text.length) * 0.6);
 }
 
 // This also disarms a chat template's own markers, such as <|im_start|>.
