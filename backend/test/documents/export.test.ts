@@ -63,6 +63,13 @@ describe('a PDF', () => {
     expect(Math.max(...pages[0].items.map(({ x, width }) => x + width))).toBeLessThanOrEqual(540);
   });
 
+  test('is not held up by thousands of accents on one letter', async () => {
+    const { text } = await readPdf(
+      await exported('pdf', [{ body: `a${'\u0301'.repeat(50_000)} Amen` }]),
+    );
+    expect(text).toContain('Amen');
+  });
+
   test('sets Hebrew from right to left within an English line', async () => {
     const { pages } = await readPdf(
       await exported('pdf', [{ body: 'Before בראשית ברא, אלהים after' }]),

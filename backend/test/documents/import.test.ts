@@ -136,6 +136,11 @@ describe('is refused with the cause', () => {
     ['half a file', () => wordFile(small).slice(0, 100), 'damaged'],
     ['another kind of archive', () => zipSync({ 'xl/workbook.xml': strToU8('<a/>') }), 'damaged'],
     ['a file that understates its size', understatingItsSize, 'damaged'],
+    [
+      'a million attributes',
+      () => wordFile(small + '<w:p a="" b="" c="" d=""/>'.repeat(250_000)),
+      'too_complex',
+    ],
     ['a file with no words', () => wordFile(paragraph()), 'empty'],
     ['100,001 words', () => wordFile(paragraph(run('a '.repeat(100_001)))), 'too_many_words'],
     ['a million empty tags', () => wordFile(small + '<w:p/>'.repeat(1_000_000)), 'too_complex'],

@@ -10,6 +10,7 @@ import { ApiError } from '@/services/api';
 import { exportSermon } from '@/services/documents/exportSermon';
 
 interface Failure {
+  choice: ExportFormat;
   message: string;
   /** The fault was the server's or the connection's, so plain text would still work. */
   textWouldWork: boolean;
@@ -49,7 +50,7 @@ export function useExport(sermonId: string, onDone: () => void) {
       haptics.error();
       const textWouldWork = error instanceof ApiError;
       const onDevice = t(choice === 'clipboard' ? 'export.copyFailed' : 'export.saveFailed');
-      setFailure({ message: textWouldWork ? error.message : onDevice, textWouldWork });
+      setFailure({ choice, message: textWouldWork ? error.message : onDevice, textWouldWork });
     } finally {
       current.current = null;
       setRunning(null);

@@ -31,7 +31,10 @@ export function createDocumentWorkers() {
         );
       }
       const signal = AbortSignal.timeout(TASK_TIME_LIMIT_MS);
-      return pool.run(input, { name, signal }) as ReturnType<Tasks[Name]>;
+      return pool.run(input, { name, signal }).catch((error: unknown) => {
+        if (!signal.aborted) throw error;
+        throw new AppError(503, 'timeout', 'The document took more than a minute. Try again.');
+      }) as ReturnType<Tasks[Name]>;
     },
     close: () => pool.destroy(),
   };

@@ -3,6 +3,7 @@ import { COLOURS, FOOTER_SIZE, MARGIN, RULE_GAP, TYPOGRAPHY, type Typography } f
 import { breakLines, widthOf, type Line } from './lines';
 import type { Row } from './pages';
 import { createRuler } from './ruler';
+import { isRightToLeft } from './stretches';
 
 type Pdf = PDFKit.PDFDocument;
 
@@ -24,7 +25,7 @@ function drawLine(pdf: Pdf, line: Line, type: Typography, left: number, top: num
         lineBreak: false,
         baseline: 'alphabetic',
         // Given features, PDFKit shapes the text whole, so Hebrew words also run right to left.
-        features: [],
+        features: isRightToLeft(stretch) ? [] : undefined,
       });
     x += stretch.width;
   }

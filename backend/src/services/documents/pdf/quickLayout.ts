@@ -22,10 +22,8 @@ export function withQuickLayout(font: Font): Font {
   }
 
   function letterAt(text: string, index: number) {
-    // Words are measured one at a time, so a space is not kerned against the next word.
-    const length = text[index] === ' ' || index === text.length - 1 ? 1 : 2;
-    const key = text.charCodeAt(index) * 0x10000 + (length === 2 ? text.charCodeAt(index + 1) : 0);
-    const letter = shaped.get(key) ?? shapeFirst(key, text.slice(index, index + length));
+    const key = text.charCodeAt(index) * 0x10000 + (text.codePointAt(index + 1) ?? 0);
+    const letter = shaped.get(key) ?? shapeFirst(key, text.slice(index, index + 2));
     if (letter.glyph.codePoints.length === 1) return letter;
     const context = text.slice(index, index + LIGATURE_CONTEXT);
     return shaped.get(context) ?? shapeFirst(context, context);

@@ -24,8 +24,10 @@ const bidi = bidiFactory();
 const HEBREW = /\p{sc=Hebrew}/u;
 // Soft hyphens, direction marks and the like. The joiner stays because it builds emoji.
 const INVISIBLE = /(?!\u200D)\p{Default_Ignorable_Code_Point}/gu;
+// Pointed Hebrew has up to five marks on a letter. Placing thousands would take minutes.
+const PILED_MARKS = /([\p{M}\u200D]{8})[\p{M}\u200D]+/gu;
 
-const isRightToLeft = ({ level }: Piece) => level % 2 === 1;
+export const isRightToLeft = ({ level }: Piece) => level % 2 === 1;
 
 /** Whether two neighbours can be drawn as one. Only the Hebrew font reverses its own text. */
 export const canJoin = (a: Piece, b: Piece) =>
@@ -38,7 +40,7 @@ export function toStretches(runs: Run[], type: Typography): Stretch[] {
   const pieces = runs.flatMap(({ text, bold, italic, mark }) => {
     const printed = isAllInLora(text)
       ? text
-      : text.replace(INVISIBLE, '').replaceAll('\t', '    ').normalize();
+      : text.replace(INVISIBLE, '').replace(PILED_MARKS, '$1').replaceAll('\t', '    ').normalize();
     const face =
       mark === 'verify'
         ? { bold: true }

@@ -2,16 +2,18 @@ import { checkLength, IMPORT_LIMITS, ImportRefusal } from '@tertius/core/import'
 import { strFromU8, unzipSync, zipSync } from 'fflate';
 
 const MOST_PARTS = 2_000;
-/** A heavily edited document of 100,000 words has about half as many. */
-const MOST_TAGS = 600_000;
-const OPENING_BRACKET = 0x3c;
+/** Of tags, and of attributes: six for each word of the longest file allowed. */
+const MOST_MARKUP = 6 * IMPORT_LIMITS.words;
 
-function countTags(part: Uint8Array): number {
-  let tags = 0;
-  for (let at = part.indexOf(OPENING_BRACKET); at >= 0 && tags <= MOST_TAGS; tags++) {
-    at = part.indexOf(OPENING_BRACKET, at + 1);
+function occursTooOften(character: string, parts: Uint8Array[]): boolean {
+  const byte = character.charCodeAt(0);
+  let count = 0;
+  for (const part of parts) {
+    for (let at = part.indexOf(byte); at >= 0; at = part.indexOf(byte, at + 1)) {
+      if (++count > MOST_MARKUP) return true;
+    }
   }
-  return tags;
+  return false;
 }
 
 /**
@@ -35,7 +37,9 @@ export function checkedCopy(file: Uint8Array): Buffer {
   const xml = strFromU8(main[1]);
   checkLength(xml.replaceAll('</w:p>', ' ').replace(/<[^<>]*>(?:\r?\n\s*)?/g, ''));
 
-  const tags = Object.values(parts).reduce((sum, part) => sum + countTags(part), 0);
-  if (tags > MOST_TAGS) throw new ImportRefusal('too_complex');
+  const xmlParts = Object.values(parts);
+  if (occursTooOften('<', xmlParts) || occursTooOften('=', xmlParts)) {
+    throw new ImportRefusal('too_complex');
+  }
   return Buffer.from(zipSync(parts, { level: 0 }));
 }
