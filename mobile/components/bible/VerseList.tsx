@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { PassageRef } from '@tertius/core/schemas';
 import type { Chapter, ChapterVerse } from '@tertius/core/scripture';
 import { useScrollToTop } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import { useKeptPlace } from '@/hooks/bible/useKeptPlace';
 import type { Reading } from '@/hooks/bible/useReading';
@@ -30,7 +30,6 @@ export function VerseList({ chapter, reading, asked, picking, bottomInset }: Ver
   const { visit, selection, toggle, open } = reading;
   const fontSize = useReader((reader) => reader.fontSize);
   const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(0);
 
   const bookmark = useCallback(
     (verse: number) => {
@@ -44,17 +43,13 @@ export function VerseList({ chapter, reading, asked, picking, bottomInset }: Ver
 
   const { list, placed, listProps } = useKeptPlace<ChapterVerse>(
     visit.verse - 1,
-    `${width} ${fontScale} ${fontSize}`,
+    fontSize * fontScale,
     (index) => bookmark(index + 1),
   );
   useScrollToTop(list);
 
   return (
-    <View
-      className="flex-1"
-      style={{ opacity: placed ? 1 : 0 }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
+    <View className="flex-1" style={{ opacity: placed ? 1 : 0 }}>
       <FlashList
         ref={list}
         {...listProps}

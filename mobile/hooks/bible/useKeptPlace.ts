@@ -1,53 +1,64 @@
-import type { FlashListRef, ViewToken } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
 
-const VIEWABILITY = { itemVisiblePercentThreshold: 50, minimumViewTime: 150 };
 const HEADROOM = 12;
 
+/** The first row that shows at least half of itself. */
+function topRowOf<Item>(list: FlashListRef<Item>) {
+  const first = list.getFirstVisibleIndex();
+  const row = list.getLayout(first);
+  const scrolled = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
+  return row && list.getLayout(first + 1) && scrolled > row.y + row.height / 2
+    ? first + 1
+    : Math.max(first, 0);
+}
+
 /**
- * Opens a list at a row, and returns to whichever row is at the top each time `layout` changes.
- * FlashList's own `initialScrollIndex` leaves a gap under that row when rows differ in height.
+ * Opens a list at a row, and returns to whichever row is at the top each time the list's width or
+ * `typeSize` changes. FlashList's `initialScrollIndex` leaves a gap when rows differ in height.
  */
 export function useKeptPlace<Item>(
   firstIndex: number,
-  layout: string,
+  typeSize: number,
   onMove: (index: number) => void,
 ) {
   const list = useRef<FlashListRef<Item>>(null);
-  const focused = useIsFocused();
-  const top = useRef(firstIndex);
-  const returning = useRef(0);
-  const [loaded, setLoaded] = useState(false);
+  const place = useRef({ index: firstIndex, layout: '', returning: false });
   const [placed, setPlaced] = useState(firstIndex === 0);
+  const layoutOf = (view: FlashListRef<Item>) => `${view.getWindowSize().width} ${typeSize}`;
 
-  useEffect(() => {
-    if (!loaded || !list.current || top.current === 0) return;
-    returning.current++;
-    void list.current
-      .scrollToIndex({ index: top.current, viewOffset: -HEADROOM, animated: false })
-      .then(() => {
-        returning.current--;
-        setPlaced(true);
-      });
-  }, [loaded, layout]);
+  async function returnToPlace() {
+    const view = list.current;
+    const kept = place.current;
+    if (!view || kept.layout === layoutOf(view)) return;
+    kept.layout = layoutOf(view);
+    if (kept.returning || kept.index === 0) return;
+    kept.returning = true;
+    // One scroll at a time, and another if the layout changed again meanwhile.
+    for (let done = ''; done !== kept.layout;) {
+      // A phone can scroll to a row only once the frame with the new sizes is mounted.
+      await new Promise(requestAnimationFrame);
+      done = kept.layout;
+      await view.scrollToIndex({ index: kept.index, viewOffset: -HEADROOM, animated: false });
+    }
+    kept.returning = false;
+    setPlaced(true);
+  }
 
-  function noteTop({ viewableItems }: { viewableItems: ViewToken<Item>[] }) {
-    // A browser collapses a covered screen, and its list then reports the first row.
-    if (!focused || !placed || returning.current > 0 || viewableItems.length === 0) return;
-    top.current = Math.min(...viewableItems.map(({ index }) => index ?? 0));
-    onMove(top.current);
+  function notePlace() {
+    const view = list.current;
+    const kept = place.current;
+    setPlaced(true);
+    // A browser collapses a covered screen, which scrolls its list to the top.
+    if (!view?.getWindowSize().width || kept.returning || kept.layout !== layoutOf(view)) return;
+    const index = topRowOf(view);
+    if (index !== kept.index) onMove((kept.index = index));
   }
 
   return {
     list,
     /** False until the list has reached its first row. */
     placed,
-    listProps: {
-      viewabilityConfig: VIEWABILITY,
-      onViewableItemsChanged: noteTop,
-      onLoad: () => setLoaded(true),
-      onScroll: placed ? undefined : () => setPlaced(true),
-    },
+    listProps: { onCommitLayoutEffect: () => void returnToPlace(), onScroll: notePlace },
   };
 }
