@@ -15,7 +15,12 @@ export function startExpo({ port, lan }: { port: number; lan: boolean }): void {
     {
       cwd: MOBILE,
       stdio: 'inherit',
-      env: { ...SELF_CONTAINED, ...process.env },
+      env: {
+        ...SELF_CONTAINED,
+        // Otherwise each book is fetched on first use, and the Bible would not open offline.
+        EXPO_NO_METRO_LAZY: '1',
+        ...process.env,
+      },
     },
   );
   process.on('exit', () => expo.kill());

@@ -15,10 +15,9 @@ const STAND_INS = [
   'phoebe@example.org',
   'a servant of Cenchrea',
 ];
-const SECRETS = ['AI_API_KEY', 'DATABASE_URL', 'SMTP_URL'].flatMap((name) => [
-  name,
-  process.env[name] || name,
-]);
+const SETTINGS = ['AI_API_KEY', 'DATABASE_URL', 'SMTP_URL'];
+// A short placeholder such as "none" would be found in any bundle.
+const SECRETS = SETTINGS.map((name) => process.env[name]).filter((value) => value?.length > 15);
 
 /** Reads bytes as they are, since Hermes bytecode keeps its strings in plain sight too. */
 function foundIn(folder, texts) {
@@ -30,7 +29,8 @@ function foundIn(folder, texts) {
 }
 
 const OWN_TEXT = 'Sign-in failed: check your details.';
-const search = (folder) => foundIn(folder, [OWN_TEXT, ...STAND_INS, ...SECRETS, 'PRIVATE KEY']);
+const search = (folder) =>
+  foundIn(folder, [OWN_TEXT, ...STAND_INS, ...SETTINGS, ...SECRETS, 'PRIVATE KEY']);
 
 test('the stand-ins still hold the words that would give them away', () => {
   const found = ['dev', 'mobile/test/support'].flatMap((folder) =>

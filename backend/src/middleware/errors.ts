@@ -11,6 +11,8 @@ export function answerError(
 ): void {
   const { status, code, message } = toAppError(error, request);
   if (status >= 500) request.log.error({ err: error }, 'request failed');
+  // Hanging up on a client that is still uploading would cost it the answer. The rest is discarded.
+  if (status === 413) reply.removeHeader('connection');
   reply.status(status).type('application/json').send({ code, message });
 }
 

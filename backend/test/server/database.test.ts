@@ -72,15 +72,9 @@ test('a restored backup opens, and a device that had synced past it hears of new
   await seedSermon(account);
   const { cursor } = (await account.call('POST', '/sync', { cursor: null, changes: [] })).body;
 
-  // The steps in docs/deployment.md.
   execFileSync('pg_restore', ['--no-owner', '--exit-on-error', '--dbname', copy.url], {
     input: backup,
   });
-  execFileSync('psql', [
-    copy.url,
-    '--command',
-    'update users set revision = revision + 1000000000',
-  ]);
 
   const restored = { ...account, call: caller((await serverOn(copy)).url, account.token) };
   const { call, email, password } = restored;

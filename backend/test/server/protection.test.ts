@@ -47,6 +47,7 @@ describe('request bodies', () => {
   ])('%s takes at most %i KB', async (url, kilobytes, message) => {
     const answer = await account.call('POST', url, 'x'.repeat(kilobytes * 1024));
     expect(answer).toMatchObject({ status: 413, body: { code: 'too_large', message } });
+    expect(answer.headers.get('connection')).not.toBe('close');
   });
 
   test('a compressed body is never unpacked', async () => {

@@ -1,7 +1,7 @@
 import type { Database } from '../../src/models/database';
 
 /** Every row of every table, one a line, in a steady order. */
-export async function dumpRows(db: Database): Promise<string[]> {
+async function dumpRows(db: Database): Promise<string[]> {
   const tables = await db.$client.query(
     `select format('%I.%I', schemaname, tablename) as name from pg_tables
      where schemaname not in ('pg_catalog', 'information_schema')`,

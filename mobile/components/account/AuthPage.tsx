@@ -31,7 +31,7 @@ export function AuthPage({ title, subtitle, links, children }: AuthPageProps) {
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      <KeyboardScroll className="max-w-[460px] grow justify-center gap-5 p-5">
+      <KeyboardScroll className="grow justify-center gap-5 p-5">
         <View className="items-center gap-1">
           <View className={`items-center justify-center gap-3 ${tall ? '' : 'flex-row flex-wrap'}`}>
             <View className={`bg-white/15 ${tall ? 'rounded-3xl p-3' : 'rounded-2xl p-1.5'}`}>
@@ -46,7 +46,7 @@ export function AuthPage({ title, subtitle, links, children }: AuthPageProps) {
         <Card
           role="form"
           aria-label={title}
-          className="gap-4 rounded-[28px] p-6"
+          className="w-full max-w-[420px] gap-4 self-center rounded-[28px] p-6"
           style={[SHADOWS.signIn, { marginBottom: bottom }]}
         >
           <View className="gap-1">

@@ -1,2 +1,2 @@
 export { ApiError, messageOf } from './ApiError';
-export type { Api, ApiCalls, StreamHandlers } from './types';
+export type { Api } from './types';
