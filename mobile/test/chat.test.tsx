@@ -97,6 +97,26 @@ describe('a reply', () => {
     expect(stopsIn(chat)).toMatchObject([{ requestId: chat.stream().body.requestId }]);
   });
 
+  test('is followed until the reader scrolls up, and not let go when the keyboard leaves', async () => {
+    await midReply();
+    const scroll = (y, viewport = 400) =>
+      fireEvent.scroll(screen.getByLabelText('Conversation'), {
+        nativeEvent: {
+          contentOffset: { y },
+          contentSize: { height: 2000 },
+          layoutMeasurement: { height: viewport },
+        },
+      });
+    const letGo = () => screen.queryByRole('button', { name: 'Go to the latest' });
+    for (const y of [1600, 1680, 1600]) scroll(y);
+    scroll(1290, 700);
+    expect(letGo()).toBeNull();
+
+    scroll(900, 700);
+    await press('Go to the latest');
+    expect(letGo()).toBeNull();
+  });
+
   test('is dropped, with its words, when the session ends', async () => {
     const chat = await midReply();
     chat.accounts.sessions.clear();

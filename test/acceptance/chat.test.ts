@@ -3,6 +3,7 @@ import { test } from 'vitest';
 import { HOPEFUL, QUESTION } from '../../backend/test/assistant/setup';
 import { chatOn } from '../support/chatPage';
 import { startChatSuite } from '../support/chatSuite';
+import { goTo } from '../support/reader';
 import { expect } from '../support/suite';
 
 const { app, model, hold, openAt, openSermon, newPreacher } = await startChatSuite();
@@ -89,7 +90,9 @@ test('a question on Romans 8:28, asked from the reader, is answered and saved in
   const preacher = await newPreacher();
   const device = await app.open(preacher, { colorScheme: 'dark' });
   const { page, button, thread, send } = chatOn(device.page);
-  await page.goto('/passage/Romans 8:28'); // READER
+  await page.getByRole('tab', { name: 'Bible' }).click();
+  await goTo(page, 'Romans 8:28');
+  await button('Ask about this').click();
   await expect(thread).toContainText('all things work together for good');
   await send(QUESTION.question);
   await button('Copy').click();

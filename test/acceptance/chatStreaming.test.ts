@@ -88,3 +88,17 @@ test('a finished draft is folded, and opens where the reader is', async () => {
   await button('Show less').click();
   await expect(unfold).toBeInViewport();
 });
+
+test('words are back in the field if the app ends before they reach the server', async () => {
+  const { page, send, input, button } = await openSermon();
+  await page.route('**/ai/sermon', () => undefined, { times: 1 });
+  await Promise.all([page.waitForRequest('**/ai/sermon'), send(HOPEFUL)]);
+  await expect(input).toHaveValue('');
+  await page.reload();
+  await expect(input).toHaveValue(HOPEFUL);
+
+  await button('Send').click();
+  await expect(button('Undo')).toBeVisible();
+  await page.reload();
+  await expect(input).toHaveValue('');
+});

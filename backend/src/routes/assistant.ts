@@ -30,7 +30,10 @@ export function assistantRoutes(app: App, deps: Deps): void {
   const assistant = createAssistant(deps, (error) =>
     app.log.warn({ err: error }, 'assistant work failed'),
   );
-  app.addHook('onReady', async () => assistant.open());
+  app.addHook('onReady', (done) => {
+    assistant.open();
+    done();
+  });
   app.addHook('preClose', () => assistant.close());
 
   app.post(

@@ -1,7 +1,7 @@
 import { PassThrough } from 'node:stream';
 import { HEARTBEAT_MS, type AssistantEvent } from '@tertius/core/schemas';
 import type { FastifyReply } from 'fastify';
-import type { Feed } from '../services/assistant/assistant';
+import type { Feed } from '../services/assistant/liveRun';
 
 /** Answers with server-sent events. It never sends `retry:`, which makes clients repeat a POST. */
 export function sendEvents(reply: FastifyReply, feed: Feed): FastifyReply {
@@ -18,6 +18,7 @@ export function sendEvents(reply: FastifyReply, feed: Feed): FastifyReply {
   void feed(send, gone.signal).finally(() => {
     clearInterval(heartbeat);
     stream.end();
+    gone.abort();
   });
 
   return reply

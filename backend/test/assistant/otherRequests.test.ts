@@ -1,5 +1,6 @@
 import { HEARTBEAT_MS } from '@tertius/core/schemas';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { startServer } from '../support/server';
 import { newPreacher } from './preacher';
 import { eventually, QUESTION, startAssistant } from './setup';
 
@@ -108,4 +109,36 @@ test('a silent stream carries heartbeats, uncompressed and unbuffered', async ()
   expect(stream.headers.get('x-accel-buffering')).toBe('no');
   await preacher.stop(stream.requestId);
   await stream.ending;
+});
+
+test('an account may join its requests 50 times at once, and again when those end', async () => {
+  const preacher = await newPreacher(server);
+  model.set({ mode: 'silent' });
+  const { requestId } = await preacher.open('passage', QUESTION);
+  const followers = await Promise.all(
+    Array.from({ length: 51 }, () => preacher.open('follow', { requestId })),
+  );
+  expect(followers.filter(({ status }) => status === 429)).toHaveLength(1);
+
+  await preacher.stop(requestId);
+  await Promise.all(followers.map(({ ending }) => ending));
+  expect((await preacher.ask('follow', { requestId })).data.code).toBe('stopped');
+});
+
+test('a model that passes its time fails the message, which still counts', async () => {
+  const impatient = await startServer({
+    model,
+    databaseUrl: server.databaseUrl,
+    config: { ai: { timeoutSeconds: 0.2 } },
+  });
+  onTestFinished(() => impatient.close());
+  const preacher = await newPreacher(impatient);
+  model.set({ mode: 'silent' });
+  await preacher.ask('passage', QUESTION);
+
+  expect((await preacher.messages())[1]).toMatchObject({
+    status: 'failed',
+    error: { code: 'timeout' },
+  });
+  expect(await preacher.requestsToday()).toBe(1);
 });

@@ -121,6 +121,31 @@ describe('a revision', () => {
     expect(revised[2]).not.toBe(seeded.sections[2].body);
   });
 
+  test('that inserts a point leaves a queued edit, and the notes, with their own section', async () => {
+    const preacher = await newPreacher(server);
+    const { sermonId, sections } = await preacher.readySermon();
+    const { id: sectionId, outline } = sections.at(-1);
+    const queued = {
+      type: 'section.write',
+      at: new Date().toISOString(),
+      sermonId,
+      sectionId,
+      body: 'Written offline.',
+      source: 'hand',
+    };
+    await preacher.ask('sermon', { sermonId, message: 'add a point on forgiveness' });
+    await preacher.push(queued);
+
+    const doc = await preacher.sermon(sermonId);
+    expect(doc.sections).toHaveLength(sections.length + 1);
+    expect(doc.sections.at(-1)).toMatchObject({
+      id: sectionId,
+      kind: 'conclusion',
+      body: queued.body,
+    });
+    expect(doc.outline.at(-1)).toMatchObject({ sectionId, speakerNotes: outline.speakerNotes });
+  });
+
   test('refuses a second message meanwhile, without counting or saving it', async () => {
     const preacher = await newPreacher(server);
     const { sermonId } = await preacher.readySermon();

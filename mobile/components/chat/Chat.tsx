@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useDeferredValue, useRef } from 'react';
 import { View, type TextInput } from 'react-native';
 import { KeyboardAvoider } from '@/components/ui';
 import { Composer } from './Composer';
@@ -16,6 +16,7 @@ interface ChatProps extends ThreadProps {
 export function Chat({ inputLabel, placeholder, starters, children, ...thread }: ChatProps) {
   const { conversation } = thread;
   const input = useRef<TextInput>(null);
+  const idle = useDeferredValue(!conversation.busy) && !conversation.busy;
   const fresh = conversation.turns.every(({ words }) => words === null);
 
   function pick(words: string) {
@@ -29,8 +30,8 @@ export function Chat({ inputLabel, placeholder, starters, children, ...thread }:
         <View className="flex-1" />
       ) : (
         <Thread {...thread}>
-          {!conversation.busy && children}
-          {!conversation.busy && fresh && starters.length > 0 && (
+          {idle && children}
+          {idle && fresh && starters.length > 0 && (
             <Starters starters={starters} compact={conversation.turns.length > 0} onPick={pick} />
           )}
         </Thread>

@@ -1,16 +1,18 @@
 import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Text } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { useUndo, type Turn } from '@/hooks/assistant';
 import { useOnline } from '@/hooks/useOnline';
 import { classNames } from '@/lib/classNames';
-import { isUnderWay, useLiveTexts } from '@/stores/replies';
+import { isUnderWay } from '@/stores/replies';
 import { AssistantMark } from './AssistantMark';
 import { copyMessage, plainReply } from './copyMessage';
 import { ReplyAction } from './ReplyAction';
+import { ReplyCaption } from './ReplyCaption';
 
 interface ReplyFooterProps {
   turn: Turn;
@@ -18,25 +20,6 @@ interface ReplyFooterProps {
   busy: boolean;
   /** Given to the last turn only. */
   onRetry?: () => void;
-}
-
-function Caption({ turn, requestKey }: Pick<ReplyFooterProps, 'turn' | 'requestKey'>) {
-  const { t } = useTranslation('chat');
-  const caption = useLiveTexts((texts) => {
-    const { progress, reconnecting } = (isUnderWay(turn) && texts[requestKey]) || {};
-    if (reconnecting) return t('status.reconnecting');
-    if (!progress || progress.total < 2)
-      return t(`status.${turn.undo === 'undone' ? 'undone' : turn.status}`);
-    if (progress.written === 0) return t('status.starting', progress);
-    return progress.written < progress.total
-      ? t('status.progress', progress)
-      : t('status.finishing');
-  });
-  return (
-    <Text aria-live="polite" className="shrink text-[13px] font-medium leading-5 text-muted">
-      {caption}
-    </Text>
-  );
 }
 
 function UndoAction({ requestId, disabled }: { requestId: string; disabled: boolean }) {
@@ -55,19 +38,22 @@ function UndoAction({ requestId, disabled }: { requestId: string; disabled: bool
 export function ReplyFooter({ turn, requestKey, busy, onRetry }: ReplyFooterProps) {
   const { t } = useTranslation(['chat', 'common']);
   const online = useOnline();
-  const canRetry = onRetry !== undefined && (turn.status === 'failed' || turn.status === 'stopped');
+  // The caption answers Stop at once; the buttons can wait a frame.
+  const over = useDeferredValue(!isUnderWay(turn));
+  const canRetry =
+    over && onRetry !== undefined && (turn.status === 'failed' || turn.status === 'stopped');
   return (
     <View
       className={classNames('min-h-11 flex-row flex-wrap items-center gap-x-1', canRetry && 'mt-2')}
     >
       <View className="mr-auto shrink flex-row items-center gap-2 py-2">
         <AssistantMark />
-        <Caption turn={turn} requestKey={requestKey} />
+        <ReplyCaption turn={turn} requestKey={requestKey} />
       </View>
       {turn.undo === 'available' && (
         <UndoAction requestId={turn.requestId} disabled={busy || !online} />
       )}
-      {!isUnderWay(turn) && turn.content !== '' && (
+      {over && turn.content !== '' && (
         <ReplyAction
           icon={Copy}
           label={t('copy')}

@@ -1,37 +1,25 @@
-import { useEffect } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { View, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
-const RISE_MS = 350;
 const DELAYS_MS = [0, 180, 360];
 
-function Dot({ delay }: { delay: number }) {
-  const rise = useSharedValue(1);
-  // With reduced motion, the dots stay as they start.
-  useEffect(
-    () => rise.set(withDelay(delay, withRepeat(withTiming(0, { duration: RISE_MS }), -1, true))),
-    [rise, delay],
-  );
-  const style = useAnimatedStyle(() => ({
-    opacity: 0.3 + 0.7 * rise.get(),
-    transform: [{ translateY: -3 * rise.get() }],
-  }));
-  return (
-    <Animated.View style={style}>
-      <View className="h-2 w-2 rounded-full bg-assistant" />
-    </Animated.View>
-  );
-}
+// Keyframes run off the JavaScript thread, which the streaming text needs.
+const rising: CSSAnimationProperties<ViewStyle> = {
+  animationName: {
+    from: { opacity: 0.3, transform: [{ translateY: 0 }] },
+    to: { opacity: 1, transform: [{ translateY: -3 }] },
+  },
+  animationDuration: 350,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+  animationFillMode: 'backwards',
+};
 
-export function TypingDots() {
+export const TypingDots = memo(function TypingDots() {
   const { t } = useTranslation('chat');
+  const still = useReducedMotion();
   return (
     <View
       accessible
@@ -39,9 +27,14 @@ export function TypingDots() {
       aria-label={t('typing')}
       className="h-[26px] flex-row items-center gap-1.5"
     >
-      {DELAYS_MS.map((delay) => (
-        <Dot key={delay} delay={delay} />
+      {DELAYS_MS.map((animationDelay) => (
+        <Animated.View
+          key={animationDelay}
+          style={still ? undefined : { ...rising, animationDelay }}
+        >
+          <View className="h-2 w-2 rounded-full bg-assistant" />
+        </Animated.View>
       ))}
     </View>
   );
-}
+});

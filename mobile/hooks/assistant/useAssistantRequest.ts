@@ -46,8 +46,14 @@ export function useAssistantRequest<Kind extends AssistantKind>(kind: Kind, targ
 
   // Read afresh, so that a double tap sees the first tap's request.
   const current = () => useRequests.getState()[key];
-  const begin = (turn: Pick<LocalRequest, 'requestId' | 'words' | 'content'>) =>
-    new Exchange({ api: api.forUser(library.device.user.id), library, kind, key }, turn);
+  const begin = (
+    turn: Pick<LocalRequest, 'requestId' | 'words' | 'content'>,
+    onAdmitted?: () => void,
+  ) =>
+    new Exchange(
+      { api: api.forUser(library.device.user.id), library, kind, key, onAdmitted },
+      turn,
+    );
 
   function refusal() {
     if (blocked === 'offline') return { code: 'offline', message: t('sync:offline') };
@@ -72,11 +78,11 @@ export function useAssistantRequest<Kind extends AssistantKind>(kind: Kind, targ
     error: request?.error ?? null,
     stop,
 
-    send: (words = ''): Promise<Outcome<Kind>> => {
+    send: (words = '', onAdmitted?: () => void): Promise<Outcome<Kind>> => {
       const error = refusal();
       if (error) return Promise.resolve({ status: 'refused', error });
       const requestId = newId();
-      const exchange = begin({ requestId, words: words || null, content: '' });
+      const exchange = begin({ requestId, words: words || null, content: '' }, onAdmitted);
       void exchange.send(BODIES[kind](requestId, target, words));
       return exchange.outcome;
     },

@@ -59,8 +59,8 @@ export function useConversation(subject: ThreadSubject) {
   }, [failureSynced]);
 
   /** Says whether the words went. */
-  async function ask(words: string | null): Promise<boolean> {
-    const outcome = await assistant.send(words ?? '');
+  async function ask(words: string | null, onAdmitted?: () => void): Promise<boolean> {
+    const outcome = await assistant.send(words ?? '', onAdmitted);
     if ('error' in outcome) haptics.error();
     if (outcome.status === 'done') AccessibilityInfo.announceForAccessibility(t('finished'));
     return outcome.status === 'stopped' ? outcome.sent : outcome.status !== 'refused';
@@ -69,11 +69,12 @@ export function useConversation(subject: ThreadSubject) {
   async function sendTyped() {
     const typed = unsent.read();
     const words = cleanText(typed).trim();
-    if (blocked) return haptics.error();
-    if (!words || busy) return;
+    if (blocked) haptics.error();
+    if (blocked || !words || busy) return;
     haptics.light();
-    unsent.write('');
-    if (!(await ask(words))) unsent.write([typed, unsent.read()].filter(Boolean).join('\n'));
+    unsent.clearField();
+    const went = await ask(words, () => unsent.write(unsent.read()));
+    if (!went) unsent.write([typed, unsent.read()].filter(Boolean).join('\n'));
   }
 
   return {

@@ -11,6 +11,8 @@ export function useUnsentStore(key: string) {
     const name = `unsent:${key}`;
     return {
       read: () => useUnsentTexts.getState()[key] ?? values.getString(name) ?? '',
+      /** Empties the field but keeps the stored copy, in case the app ends before the words arrive. */
+      clearField: () => useUnsentTexts.setState({ [key]: '' }),
       write: (text: string) => {
         useUnsentTexts.setState({ [key]: text });
         try {

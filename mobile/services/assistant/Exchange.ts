@@ -25,6 +25,8 @@ interface Parts<Kind> {
   library: Library;
   kind: Kind;
   key: string;
+  /** Called once the server has recorded the request. */
+  onAdmitted?: () => void;
 }
 
 /** One request to the assistant, from the tap to its outcome. It keeps the stores true throughout. */
@@ -68,12 +70,12 @@ export class Exchange<Kind extends AssistantKind> {
 
     this.sent = true;
     const end = await readStream(api, `/ai/${kind}`, body, this.listener);
-    if (this.over.signal.aborted) return;
     const admitted = this.request.status === 'streaming';
     await (end.type === 'dropped' && admitted ? this.follow() : this.conclude(end));
   }
 
   async follow(): Promise<void> {
+    if (this.over.signal.aborted) return;
     this.sent = true;
     this.publish({ status: 'streaming' });
     const onDrop = () => {
@@ -88,6 +90,7 @@ export class Exchange<Kind extends AssistantKind> {
     onText: (live) => {
       if (this.request.status === 'sending') {
         this.publish({ status: 'streaming' });
+        this.parts.onAdmitted?.();
         void this.catchUp();
       }
       this.reveal.update({ ...live, reconnecting: false });

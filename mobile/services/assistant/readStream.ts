@@ -1,4 +1,10 @@
-import { deltaSchema, errorSchema, HEARTBEAT_MS, type ErrorBody } from '@tertius/core/schemas';
+import {
+  deltaSchema,
+  errorSchema,
+  HEARTBEAT_MS,
+  type Delta,
+  type ErrorBody,
+} from '@tertius/core/schemas';
 import type { ApiCalls } from '@/services/api/types';
 import { readJson } from '@/services/storage/readJson';
 import type { LiveText } from '@/stores/replies';
@@ -40,9 +46,7 @@ export function readStream(
       end({ type: 'dropped' });
     }
 
-    function append(data: string) {
-      const delta = readJson(deltaSchema, data);
-      if (!delta) return drop();
+    function append(delta: Delta) {
       clearTimeout(watchdog);
       watchdog = setTimeout(drop, SILENCE_MS);
       const kept = (delta.attempt ?? attempt) > attempt ? '' : live.text;
@@ -54,10 +58,11 @@ export function readStream(
     signal.addEventListener('abort', drop);
     const close = api.stream(path, body, {
       onEvent(name, data) {
-        if (name === 'delta') return append(data);
-        if (name === 'done') return end({ type: 'done', data });
-        const error = readJson(errorSchema, data);
-        end(error ? { type: 'failed', error } : { type: 'dropped' });
+        const error = name === 'error' && readJson(errorSchema, data);
+        const delta = name === 'delta' && readJson(deltaSchema, data);
+        if (delta) append(delta);
+        else if (error) end({ type: 'failed', error });
+        else end(name === 'done' ? { type: 'done', data } : { type: 'dropped' });
       },
       onError({ status, code, message }) {
         const refused = status >= 400 && status < 500;

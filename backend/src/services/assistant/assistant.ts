@@ -8,8 +8,9 @@ import { admit } from './admit';
 import { carryOut } from './carryOut';
 import { readEnding } from './ending';
 import { describeFailure } from './failures';
+import { createFollowerLimit } from './followerLimit';
 import { followStored } from './followStored';
-import { LiveRun, type Send } from './liveRun';
+import { LiveRun, type Feed } from './liveRun';
 import { recoverLostRuns } from './recovery';
 import { repeat, type ReportError } from './repeat';
 import { stopRequest } from './stop';
@@ -19,14 +20,12 @@ import { undoRevision } from './undo';
 const RECOVER_MS = 3_000;
 const RECONNECT_MS = 1_000;
 
-/** Sends a run's events, the ending last, unless the listener goes first. */
-export type Feed = (send: Send, gone: AbortSignal) => Promise<void>;
-
 /** The runs of one server process. What processes must agree on is in the database. */
 export function createAssistant(deps: Deps, report: ReportError) {
   const running = new Map<string, { run: LiveRun; work: Promise<void> }>();
   const closed = new AbortController();
   const { signal } = closed;
+  const limited = createFollowerLimit();
   let chores: Promise<void>[] = [];
 
   const feedOf =
@@ -68,12 +67,12 @@ export function createAssistant(deps: Deps, report: ReportError) {
         work.catch(report);
         running.set(name, { run, work });
       }
-      return feedOf(key);
+      return admission ? feedOf(key) : limited(key.userId, feedOf(key));
     },
 
     async follow(key: RunKey): Promise<Feed> {
       if (!(await findRunProgress(deps.db, key))) throw notFound();
-      return feedOf(key);
+      return limited(key.userId, feedOf(key));
     },
 
     stop: ({ userId, requestId }: RunKey) =>

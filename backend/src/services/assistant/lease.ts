@@ -18,8 +18,8 @@ export function holdLease(
   return repeat({ everyMs: RENEW_MS, signal, report }, async () => {
     const { text, checkpoint, progress } = run;
     const unsaved = checkpoint === saved.checkpoint ? {} : { checkpoint };
-    if (!(await renewLease(db, key, { progress, ...unsaved }))) return run.abort();
-    if (text !== saved.text) await savePartialReply(db, key, text);
+    if (!(await renewLease(db, key, { progress, ...unsaved }))) run.abort();
+    else if (text !== saved.text) await savePartialReply(db, key, text);
     saved = { text, checkpoint };
   });
 }

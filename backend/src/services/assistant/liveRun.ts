@@ -3,6 +3,9 @@ import type { Delta } from '../writing/types';
 
 export type Send = (event: AssistantEvent) => void;
 
+/** Sends a run's events, the ending last. The signal aborts when the connection closes. */
+export type Feed = (send: Send, gone: AbortSignal) => Promise<void>;
+
 /** A run that this process is working on. It goes on whether or not anyone is listening. */
 export class LiveRun {
   text = '';

@@ -4,8 +4,8 @@ import { applyDraft } from '@tertius/core/sync';
 import { updateReply } from '../../models/messages';
 import { findRun, updateRun, type RunRow } from '../../models/runs';
 import { AppError, notFound } from '../errors';
-import { editSermon, type LibraryWrite } from '../library/writeLibrary';
-import { checkSectionLimit, draftResultOf, requireSermon } from './sermons';
+import type { LibraryWrite } from '../library/writeLibrary';
+import { checkSectionLimit, draftResultOf, requireSermon, tryEdit } from './sermons';
 
 /** Reverses what a run applied, except where the text has changed since. Says if anything moved. */
 export async function takeBack(
@@ -13,14 +13,11 @@ export async function takeBack(
   { sermonId, applied }: RunRow,
 ): Promise<boolean> {
   if (sermonId === null || applied === null) return false;
-  let changed = false;
-  await editSermon(write, sermonId, (doc) => {
+  return tryEdit(write, sermonId, (doc) => {
     const next = applyDraft(doc, applied.to, applied.from, write.now);
-    changed = next !== doc;
-    const emptied = changed && liveSections(next).length === 0;
+    const emptied = next !== doc && liveSections(next).length === 0;
     return emptied ? { ...next, sermon: { ...next.sermon, status: 'drafting' } } : next;
   });
-  return changed;
 }
 
 /** Undoes a chat revision. Asking twice is harmless. */
