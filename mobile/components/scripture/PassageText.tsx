@@ -16,7 +16,7 @@ interface PassageTextProps {
 const VERSES_A_TAP = 50;
 
 /** As much of its reference as a verse needs, given the one before it. */
-function numberOf(verse: BibleVerse, previous: BibleVerse = verse): string {
+function numberOf(verse: BibleVerse, previous = verse): string {
   if (verse.book !== previous.book) return formatReference(referenceTo(verse));
   return verse.chapter === previous.chapter ? `${verse.verse}` : `${verse.chapter}:${verse.verse}`;
 }

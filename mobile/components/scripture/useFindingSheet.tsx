@@ -21,8 +21,8 @@ export function useFindingSheet(text: string, onMend?: (text: string) => void) {
     if (!open) return;
     close();
     // Another device may have changed the text while the sheet was open.
-    if (!text.startsWith(reviewed, start)) return toast.info(t('review.changed'));
-    onMend?.(text.slice(0, start) + mended + text.slice(start + reviewed.length));
+    if (!text.startsWith(reviewed, start)) toast.info(t('review.changed'));
+    else onMend?.(text.slice(0, start) + mended + text.slice(start + reviewed.length));
   }
 
   let sheet = null;

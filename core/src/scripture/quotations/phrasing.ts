@@ -46,7 +46,7 @@ export const LEADS_IN = pattern(String.raw`(?:[,:]|\b${SAYS}${MANNER})${OPENING}
 
 /** “…” and “…”; “…,” he says, “…” */
 export const JOINS_QUOTATIONS = pattern(
-  String.raw`^[ "”'’»,;.…]*(?:and(?: again| then| also)?|or|(?:he|${SPEAKER}) ${SAYS}|${SAYS} ${SPEAKER}|…|\.\.\.)[ ,.:"“'‘«]*$`,
+  String.raw`^[ "”'’»,;.…]*(?:and(?: again| then| also)?|or|(?:he|${SPEAKER}) ${SAYS}|${SAYS} (?:${SPEAKER}|\w+)|…|\.\.\.)[ ,.:"“'‘«]*$`,
 );
 
 export const SENTENCE_BREAK = /(?<!\b(?:St|Dr|Mr|Mrs|cf|viz))[.!?]["”'’)]* +["“'‘(]?[A-Z1-3]|\n/;

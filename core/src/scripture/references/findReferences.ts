@@ -41,7 +41,11 @@ export function scanReferences(text: string): FoundReference[] {
       .slice(mention.end, Math.min(nextStart, mention.end + LONGEST_LIST))
       // In "Read John 3. 16 people did" the full stop ends a sentence.
       .replace(/^( *\d+)\. +\d+ (?!we |says)[a-z].*/s, '$1');
-    const read = readEntries(tail, { typed: false, chapterKnown: book?.verseCounts.length === 1 });
+    const read = readEntries(tail, {
+      typed: false,
+      chapterKnown: book?.verseCounts.length === 1,
+      book,
+    });
     const entries = book ? ownEntries(book, tail, read) : read;
     const [first] = entries;
     if (!first) continue;

@@ -52,13 +52,17 @@ export function findMentions(text: string, typed: boolean): Mention[] {
       family.length < 2 ||
       (pickBook(family, '') && belongsElsewhere(text, match.index, dotted, mentions.at(-1)));
     const ordinal = standsAlone ? '' : written;
+    const book = pickBook(family, ordinal);
+    const before = text.slice(Math.max(0, match.index - 10), match.index);
+    const endsRange = (typed ? /\d ?(?:-|to|thru|through) ?$/i : /\d-$/).test(before);
+    if (book && endsRange && book === mentions.at(-1)?.book) continue;
     mentions.push({
       start: match.index + (ordinal === written ? 0 : whole.lastIndexOf(name)),
       end: match.index + whole.length,
       name,
       numbered: ordinal !== '',
       family,
-      book: pickBook(family, ordinal),
+      book,
     });
   }
   return mentions;

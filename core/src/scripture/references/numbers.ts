@@ -1,3 +1,6 @@
+import type { Book } from '../books';
+import { booksCalled } from './bookNames';
+
 /** A number as written. A bare one is a chapter or a verse, depending on what came before it. */
 export interface Point {
   chapter?: number;
@@ -21,7 +24,7 @@ const sticky = (source: string) => new RegExp(source.replaceAll('_', ' {0,3}'), 
 const CHAPTER_WORD = String.raw`ch(?:ap(?:ter)?|pt?)?s?\.?`;
 const VERSE_WORD = String.raw`v(?:er(?:se)?s?|ss?|v)?\.?`;
 // "5a" is part of verse 5; "3rd", "40%" and "5,000" are not places.
-const NUMBER = String.raw`(\d{1,6})(?:[a-d]{1,2}\b| [a-d](?=$|[,;)-])|(?=ff?\b|to ?\d)|(?![\da-z%]|,000))`;
+const NUMBER = String.raw`(\d{1,6})(?:[a-e]{1,2}\b| [a-d](?=$|[,;)-])|(?=ff?\b|to ?\d)|(?![\da-z%]|,000))`;
 const ROMAN = String.raw`(?=[ivxlc])(c?(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3}))\b`;
 
 const CHAPTER_AND_VERSE = sticky(
@@ -33,8 +36,9 @@ const CHAPTER = sticky(
 );
 const VERSE = sticky(String.raw`,?_${VERSE_WORD}_${NUMBER}`);
 const BARE = sticky(`_${NUMBER}`);
-const THROUGH = sticky(String.raw`_(?:--?|to|thru|through)`);
-const FOLLOWING = sticky(String.raw`_(?:(f)|ff|and following|(?:-|to)_(?:the )?end)\b`);
+const THROUGH = sticky(String.raw`_(?:--?|~|to|thru|through)`);
+const BOOK_NAME = sticky(String.raw`_(?:[1-3] ?|i{1,3} )?([a-z]{2,16})\.?(?= ?\d)`);
+const FOLLOWING = sticky(String.raw`_(?:(f)|-?ff|and following|(?:-|to)_(?:the )?end)\b`);
 const JOINER = sticky(String.raw`(?:\.(?=[,;]))?_([,;]_(?:and|&)|[,;&+/]|and)`);
 
 const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
@@ -49,10 +53,12 @@ interface Options {
   typed: boolean;
   /** "v. 8" is verse 8 where no chapter is due, and chapter 5, verse 8 where one is. */
   chapterKnown: boolean;
+  /** A range may name it again: "Gen 1:1-Gen 2:3". */
+  book?: Book;
 }
 
 /** Reads the chapters and verses at the start of `text`, without judging whether they exist. */
-export function readEntries(text: string, { typed, chapterKnown }: Options): Entry[] {
+export function readEntries(text: string, { typed, chapterKnown, book }: Options): Entry[] {
   let at = 0;
 
   function take(pattern: RegExp) {
@@ -77,7 +83,11 @@ export function readEntries(text: string, { typed, chapterKnown }: Options): Ent
   function takeRangeEnd(): Entry['to'] {
     const following = take(FOLLOWING);
     if (following) return following[1] ? 'next' : 'end';
-    return take(THROUGH) ? takePoint(true) : undefined;
+    if (!take(THROUGH)) return undefined;
+    const afterDash = at;
+    const name = take(BOOK_NAME)?.[1];
+    if (!name || !book || !booksCalled(name).includes(book)) at = afterDash;
+    return takePoint(true);
   }
 
   const entries: Entry[] = [];

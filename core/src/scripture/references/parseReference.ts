@@ -16,7 +16,7 @@ const VERSION_LABEL = new RegExp(
   'gi',
 );
 const FULL_TITLE = /\b(?:gospel|book|epistle|letter) (?:of|according to|to) (?:the )?|^ ?the /gi;
-const BETWEEN_REFERENCES = /^(?:[\s.,;:&+/|()[\]"“”-]|\band\b)*$/i;
+const BETWEEN_REFERENCES = /^(?:[\s.,;:!?&+/|()[\]"“”-]|\band\b)*$/i;
 
 function readPlaces(book: Book, text: string): Resolved {
   const chapterKnown = book.verseCounts.length === 1;
@@ -24,7 +24,7 @@ function readPlaces(book: Book, text: string): Resolved {
   if (nameAlone && chapterKnown) return readPlaces(book, '1ff');
   if (nameAlone)
     return { references: [], problem: `Add a chapter, such as ${citedName(book.name)} 1` };
-  const entries = readEntries(text, { typed: true, chapterKnown });
+  const entries = readEntries(text, { typed: true, chapterKnown, book });
   const rest = text.slice(entries.at(-1)?.end).trim();
   if (rest === '-') return { references: [], problem: `End the range within ${book.name}` };
   if (BETWEEN_REFERENCES.test(rest)) return resolveEntries(book, entries);
