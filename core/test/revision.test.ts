@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sermonText } from '../../test/support/sermonText';
-import { compareTexts } from '../src/revision';
+import { compareTexts, tintsOf } from '../src/revision';
 
 const stretches = (runs, side) => runs.flatMap(({ rows }) => rows.flatMap((row) => row[side]));
 const wordsOf = (parts) => parts.flatMap(({ text }) => text.match(/\S+/g) ?? []);
@@ -42,4 +42,51 @@ test('10,000 words replaced outright are marked whole, without a word-by-word se
     sermonText(seed).body(10_000).replaceAll('\n\n', ' '),
   );
   expect(stretches(compareTexts(before, after), 'after')).toEqual([{ text: after, changed: true }]);
+});
+
+test('marks, quotations, prompts and doubtful words each have their tint', () => {
+  const tints = tintsOf('*See* [Add a story]\n\n> “Jesus cried.” (John 11:35)', ['Jesus cried.']);
+  expect(tints.map(({ text, tint }) => `${tint}:${text}`)).toEqual([
+    'mark:*',
+    'plain:See',
+    'mark:*',
+    'plain: ',
+    'prompt:[Add a story]',
+    'mark:\n\n> ',
+    'quotation:“',
+    'doubtful:Jesus cried.',
+    'quotation:” (John 11:35)',
+  ]);
+});
+
+test('tinted stretches spell out exactly what was typed', () => {
+  const pieces = fc.constantFrom(
+    'grace',
+    ' ',
+    '*',
+    '**',
+    '_',
+    '\\',
+    '> ',
+    '# ',
+    '- ',
+    '1. ',
+    '[Add it',
+    ']',
+    '\n',
+    '\r\n',
+    '\n\n',
+    '\t',
+    '---',
+    '😀',
+  );
+  const holds = fc.property(fc.array(pieces, { maxLength: 30, size: 'max' }), (parts) => {
+    const typed = parts.join('');
+    expect(
+      tintsOf(typed, ['grace ', 'ace *'])
+        .map(({ text }) => text)
+        .join(''),
+    ).toBe(typed);
+  });
+  fc.assert(holds, { seed: 6, numRuns: 2000 });
 });

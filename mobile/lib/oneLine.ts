@@ -6,7 +6,7 @@ export const oneLine = (onChange: (text: string) => void) =>
     scrollEnabled: false,
     submitBehavior: 'blurAndSubmit',
     enterKeyHint: 'done',
-    // In a browser, Enter ends the typing only when both of these are given.
+    // eslint-disable-next-line @typescript-eslint/no-deprecated -- a browser needs these two as well
     blurOnSubmit: true,
     onSubmitEditing: () => undefined,
     onChangeText: (text) => onChange(text.replace(/[\r\n]+/g, ' ')),

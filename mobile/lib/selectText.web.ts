@@ -8,6 +8,7 @@ export function selectText(input: HTMLTextAreaElement, start: number, end: numbe
   copy.value = input.value.slice(0, end);
   Object.assign(copy.style, {
     position: 'absolute',
+    height: 'auto',
     top: `${input.offsetTop}px`,
     width: `${input.offsetWidth}px`,
     scrollMarginBottom: '45vh',

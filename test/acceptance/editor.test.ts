@@ -136,7 +136,7 @@ test('a section is added, changed in kind, split, deleted and restored', async (
   await expect(field('Illustration text')).toBeFocused();
   await page.keyboard.type('Go.\nDo likewise.');
   await page.keyboard.press('Home');
-  await press('More for Illustration', /^Split at the cursor/);
+  await press('More for the section at the cursor', /^Split at the cursor/);
   await press('More for Illustration 2', 'Change kind', /^Application/);
   await serverHas(editor, middle).toEqual(['illustration: Go.', 'application: Do likewise.']);
 
@@ -229,4 +229,20 @@ test('history holds text that another device replaced', async () => {
   expect(await editor.accessibilityFaults()).toEqual([]);
   await press('Restore this version');
   await serverHas(editor, introduction).toBe(sections[1].body);
+});
+
+test('the coloured copy under a field breaks its lines where the field does', async () => {
+  const { page, field, group } = await openEditor();
+  const awkward = `*ἀγάπη* **😀**  [Add a story]\t${'long'.repeat(40)}\n- one   \n\n\n`;
+  await field('Introduction text').fill(`${sermonText(5).body(1500)}\n\n${awkward}`);
+  await expect(group('Introduction').locator('.bg-highlight')).toHaveText('[Add a story]');
+  for (const width of [360, 401, 820]) {
+    await page.setViewportSize({ width, height: 800 });
+    const [copy, own] = await field('Introduction text').evaluate((input) =>
+      ['', 'auto', ''].map(
+        (height) => Object.assign(input.style, { height }) && input.offsetHeight,
+      ),
+    );
+    expect(copy).toBe(own);
+  }
 });

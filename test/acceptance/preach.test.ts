@@ -87,9 +87,10 @@ test('no banner, sync or sign-in prompt disturbs it', async () => {
   await expect(page).toHaveURL('/sign-in');
 });
 
-test('it has type size, a dark theme and references that open their text', async () => {
+test('it passes over blank sections, and has type size, a dark theme and references to read', async () => {
+  const blank = { heading: '', body: '', outline: null };
   const { page, press, accessibilityFaults } = await openSermon(app, 'preach', {
-    sections: [{}, { body: 'Turn with me to John 11:35 now.' }],
+    sections: [{}, blank, { body: 'Turn with me to John 11:35 now.' }],
   });
   await press(/^Next/, 'Manuscript', 'Reading options', 'Increase text size');
   await page.getByRole('radio', { name: 'Dark' }).click();

@@ -1,2 +1,2 @@
-export { outlineOf, pairNotes, type OutlineEntry } from './outlineOf';
+export { outlineOf, pairNotes, withNote, type OutlineEntry } from './outlineOf';
 export { minutesBehind } from './pace';

@@ -31,6 +31,11 @@ export function pairNotes({ keyPoints, speakerNotes }: OutlineContent) {
   };
 }
 
+/** The speaker notes, with the one for this point replaced. */
+export function withNote(points: OutlineEntry['points'], index: number, text: string) {
+  return points.map(({ note }, other) => (other === index ? text : note)).join('\n');
+}
+
 function derive(section: Section, { passages, sourceText }: Sermon): OutlineContent {
   return section.kind === 'title'
     ? { heading: '', keyPoints: [passages ?? sourceText], speakerNotes: '' }

@@ -1,1 +1,2 @@
 export { compareTexts, type ComparedRow, type Stretch } from './compareTexts';
+export { tintsOf, type Tint } from './tints';

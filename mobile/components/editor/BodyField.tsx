@@ -1,7 +1,7 @@
 import { LIMITS, type Section } from '@tertius/core/schemas';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 import { QuotationMarkers } from '@/components/scripture/QuotationMarkers';
 import { TextArea } from '@/components/ui';
 import { useAutosave } from '@/hooks/editor/useAutosave';
@@ -11,14 +11,16 @@ import { oneLine } from '@/lib/oneLine';
 import { writeByHand } from '@/lib/sectionChanges';
 import { selectText } from '@/lib/selectText';
 import { SaveProblem } from './SaveProblem';
+import { TintedInput } from './TintedInput';
+import { TintedText } from './TintedText';
 
-interface BodyFieldProps {
+export interface BodyFieldProps {
   section: Section;
   label: string;
   passages: string | null;
   /** Each new spot is focused and selected. */
   spot: Spot | undefined;
-  onCaretMove: (offset: number) => void;
+  onCaretMove: (sectionId: string, offset: number) => void;
 }
 
 export function BodyField({ section, label, passages, spot, onCaretMove }: BodyFieldProps) {
@@ -36,33 +38,39 @@ export function BodyField({ section, label, passages, spot, onCaretMove }: BodyF
     if (spot && input.current) selectText(input.current, spot.start, spot.end);
   }, [spot]);
 
-  function mend(text: string) {
-    field.change(text);
-    field.save();
-  }
+  const shared: TextInputProps = {
+    'aria-label': t('section.text', { label }),
+    placeholder: t(`placeholder.${section.kind}`),
+    onBlur: field.save,
+    onSelectionChange: ({ nativeEvent }) => {
+      // A phone also reports the selection of a field that has merely been given new text.
+      if (input.current?.isFocused()) onCaretMove(section.id, nativeEvent.selection.start);
+    },
+  };
 
-  const isTitle = section.kind === 'title';
   return (
     <>
-      <TextArea
-        ref={input}
-        aria-label={t('section.text', { label })}
-        placeholder={t(`placeholder.${section.kind}`)}
-        value={field.text}
-        // The page scrolls, not the field, so that it can keep the caret above the keyboard.
-        scrollEnabled={false}
-        onChangeText={field.change}
-        {...(isTitle && oneLine(field.change))}
-        onBlur={field.save}
-        onSelectionChange={({ nativeEvent }) => onCaretMove(nativeEvent.selection.start)}
-        className={
-          isTitle
-            ? 'min-h-11 font-serif-bold text-[26px] leading-9'
-            : 'min-h-20 text-[17px] leading-7'
-        }
-      />
+      {section.kind === 'title' ? (
+        <TextArea
+          {...shared}
+          {...oneLine(field.change)}
+          ref={input}
+          value={field.text}
+          className="min-h-11 font-serif-bold text-[26px] leading-9"
+        />
+      ) : (
+        <TintedInput
+          {...shared}
+          ref={input}
+          value={field.text}
+          onChangeText={field.change}
+          className="min-h-20 text-[17px] leading-7"
+        >
+          <TintedText text={field.text} saved={section.body} passages={passages} />
+        </TintedInput>
+      )}
       <SaveProblem field={field} />
-      <QuotationMarkers text={field.text} passages={passages} onMend={mend} />
+      <QuotationMarkers text={field.text} passages={passages} onMend={field.replace} />
     </>
   );
 }

@@ -49,29 +49,32 @@ function Marked({ stretches, mark }: { stretches: Stretch[]; mark: string }) {
   );
 }
 
-/** Unchanged paragraphs start folded, so that the changes are what the screen shows. */
+/** Unchanged paragraphs start folded but for the last, which leads into the next change. */
 function Paragraphs({ rows, changed }: { rows: ComparedRow[]; changed: boolean }) {
   const { t } = useTranslation('editor');
   const [unfolded, setUnfolded] = useState(false);
-  if (!changed && !unfolded) {
-    return (
-      <Tappable
-        aria-expanded={false}
-        className="mb-3 flex-row items-center justify-center gap-2 rounded-xl bg-fill px-3"
-        onPress={() => setUnfolded(true)}
-      >
-        <Icon as={ChevronsUpDown} size={16} />
-        <Text className="shrink text-sm">{t('revise.unchanged', { count: rows.length })}</Text>
-      </Tappable>
-    );
-  }
-  return rows.map(({ before, after }, index) => (
-    <SideBySide
-      key={index}
-      left={<Marked stretches={before} mark="bg-danger-tint text-danger line-through" />}
-      right={<Marked stretches={after} mark="bg-success-tint font-semibold text-success" />}
-    />
-  ));
+  const folded = changed || unfolded ? 0 : rows.length - 1;
+  return (
+    <>
+      {folded > 0 && (
+        <Tappable
+          aria-expanded={false}
+          className="mb-3 flex-row items-center justify-center gap-2 rounded-xl bg-fill px-3"
+          onPress={() => setUnfolded(true)}
+        >
+          <Icon as={ChevronsUpDown} size={16} />
+          <Text className="shrink text-sm">{t('revise.unchanged', { count: folded })}</Text>
+        </Tappable>
+      )}
+      {rows.slice(folded).map(({ before, after }, index) => (
+        <SideBySide
+          key={index}
+          left={<Marked stretches={before} mark="bg-danger-tint text-danger line-through" />}
+          right={<Marked stretches={after} mark="bg-success-tint font-semibold text-success" />}
+        />
+      ))}
+    </>
+  );
 }
 
 interface ComparisonProps {
@@ -79,6 +82,7 @@ interface ComparisonProps {
   other: string;
   otherTitle: string;
   passages: string | null;
+  onMend?: (other: string) => void;
 }
 
 /** A section's text beside the one that would replace it, with the changed words marked. */
@@ -87,11 +91,12 @@ export const Comparison = memo(function Comparison({
   other,
   otherTitle,
   passages,
+  onMend,
 }: ComparisonProps) {
   const { t } = useTranslation('editor');
   return (
     <>
-      <QuotationMarkers text={other} passages={passages} />
+      <QuotationMarkers text={other} passages={passages} onMend={onMend} />
       <View>
         <SideBySide
           left={<ColumnTitle title={t('revise.current')} text={current} />}

@@ -16,14 +16,14 @@ import { SectionMenu } from './SectionMenu';
 type SheetName =
   'addBelow' | 'addLast' | 'export' | 'history' | 'kind' | 'length' | 'menu' | 'order' | 'revise';
 
-/** What the sheets are about. It outlasts them, so that one can lead to the next. */
-interface Subject {
+export interface SheetState {
+  name: SheetName | null;
+  /** It outlasts a sheet, so that the menu can lead to another about the same section. */
   sectionId?: string;
-  caret?: number;
+  caret: number;
 }
 
-export type SheetState = Subject & { name: SheetName | null };
-export type OpenSheet = (name: SheetName, subject?: Subject) => void;
+export type OpenSheet = (name: SheetName, sectionId?: string) => void;
 
 interface EditorSheetsProps {
   doc: SermonDoc;
@@ -81,7 +81,7 @@ export function EditorSheets({
             {...named('menu')}
             section={section}
             label={labelOf(section)}
-            caret={sheet.caret ?? 0}
+            caret={sheet.caret}
             sectionCount={sections.length}
             onOpen={onOpen}
           />

@@ -25,7 +25,7 @@ interface ReviseSheetProps {
 
 export function ReviseSheet({ section, label, passages, open, onClose }: ReviseSheetProps) {
   const { t } = useTranslation('editor');
-  const { request, proposal, propose, accept, forget } = useRevision(section);
+  const { request, proposal, propose, accept, mend, forget } = useRevision(section);
   const [instruction, setInstruction] = useState('');
   const [decided, setDecided] = useState(false);
   const sheet = { open, onClose, wide: true, title: t('revise.title'), subtitle: label };
@@ -59,6 +59,7 @@ export function ReviseSheet({ section, label, passages, open, onClose }: ReviseS
           current={section.body}
           other={proposal.body}
           otherTitle={t('revise.proposed')}
+          onMend={mend}
           passages={passages}
         />
       </Sheet>

@@ -1,31 +1,26 @@
-import type { Section } from '@tertius/core/schemas';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, Card, Icon, IconButton, Tappable, Text } from '@/components/ui';
-import type { Spot } from '@/hooks/editor/useLooseEnds';
-import { BodyField } from './BodyField';
+import { BodyField, type BodyFieldProps } from './BodyField';
 import type { OpenSheet } from './EditorSheets';
 import { HeadingField } from './HeadingField';
 
-interface SectionCardProps {
-  section: Section;
-  label: string;
-  passages: string | null;
-  spot: Spot | undefined;
+interface SectionCardProps extends BodyFieldProps {
   onOpen: OpenSheet;
 }
 
 export const SectionCard = memo(function SectionCard({ onOpen, ...field }: SectionCardProps) {
   const { section, label } = field;
   const { t } = useTranslation('editor');
-  const caret = useRef(0);
+
   const isTitle = section.kind === 'title';
   return (
-    <Card role="group" aria-label={label} className="px-5 pb-2 pt-2">
+    // If cards were flex boxes, a browser would lay every one of them out again at each keystroke.
+    <Card role="group" aria-label={label} className="px-5 py-2 web:block">
       <View className="flex-row items-center gap-2">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
           <Text variant="caption">{label}</Text>
@@ -37,18 +32,18 @@ export const SectionCard = memo(function SectionCard({ onOpen, ...field }: Secti
           icon={Ellipsis}
           label={t('section.more', { label })}
           className="-mr-3"
-          onPress={() => onOpen('menu', { sectionId: section.id, caret: caret.current })}
+          onPress={() => onOpen('menu', section.id)}
         />
       </View>
       <View className="gap-2">
         {!isTitle && <HeadingField section={section} label={label} />}
-        <BodyField {...field} onCaretMove={(offset) => (caret.current = offset)} />
+        <BodyField {...field} />
       </View>
       <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <Tappable
           aria-label={t('revise.action', { label })}
           className="flex-row items-center gap-2 rounded-xl"
-          onPress={() => onOpen('revise', { sectionId: section.id })}
+          onPress={() => onOpen('revise', section.id)}
         >
           <Icon as={Sparkles} size={16} color="assistant" />
           <Text className="text-sm font-semibold text-assistant-text">{t('revise.title')}</Text>

@@ -1,12 +1,13 @@
 import type { SermonDoc } from '@tertius/core/schemas';
 import { liveSections } from '@tertius/core/sermon';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { SyncNotices } from '@/components/sync/SyncNotices';
 import { KeyboardScroll, Screen } from '@/components/ui';
 import type { Spot } from '@/hooks/editor/useLooseEnds';
 import { useSectionLabels } from '@/hooks/editor/useSectionLabels';
+import { useTopFirst } from '@/hooks/editor/useTopFirst';
 import { useLibrary, useSermon } from '@/hooks/library';
 import { EditorBar } from './EditorBar';
 import { EditorFooter } from './EditorFooter';
@@ -35,15 +36,25 @@ function Editor({ doc, paired }: { doc: SermonDoc; paired: boolean }) {
   const { sermon } = doc;
   const library = useLibrary();
   const sections = useMemo(() => liveSections(doc), [doc]);
+  const shown = useTopFirst(sections);
   const labelOf = useSectionLabels(sections);
-  const [sheet, setSheet] = useState<SheetState>({ name: null });
+  const [sheet, setSheet] = useState<SheetState>({ name: null, caret: 0 });
   const [spot, setSpot] = useState<Spot>();
 
+  const caret = useRef({ sectionId: '', offset: 0 });
+  const [caretSectionId, setCaretSectionId] = useState<string>();
+
+  const moveCaret = useCallback((sectionId: string, offset: number) => {
+    caret.current = { sectionId, offset };
+    setCaretSectionId(sectionId);
+  }, []);
+
   const open = useCallback<OpenSheet>(
-    (name, subject) => {
+    (name, sectionId) => {
       Keyboard.dismiss();
       library.flush();
-      setSheet((last) => ({ ...last, ...subject, name }));
+      const offset = caret.current.sectionId === sectionId ? caret.current.offset : 0;
+      setSheet((last) => ({ name, sectionId: sectionId ?? last.sectionId, caret: offset }));
     },
     [library],
   );
@@ -53,6 +64,7 @@ function Editor({ doc, paired }: { doc: SermonDoc; paired: boolean }) {
       <EditorHeader
         title={paired ? null : sermon.title}
         canReorder={sections.length > 1}
+        caretSectionId={sections.find(({ id }) => id === caretSectionId)?.id}
         onOpen={open}
       />
       <LooseEndsLine sermon={sermon} sections={sections} onJump={setSpot} />
@@ -62,13 +74,14 @@ function Editor({ doc, paired }: { doc: SermonDoc; paired: boolean }) {
         keyboardDismissMode="interactive"
       >
         <SyncNotices sermonId={sermon.id} />
-        {sections.map((section) => (
+        {shown.map((section) => (
           <SectionCard
             key={section.id}
             section={section}
             label={labelOf(section)}
             passages={sermon.passages}
             spot={spot?.sectionId === section.id ? spot : undefined}
+            onCaretMove={moveCaret}
             onOpen={open}
           />
         ))}

@@ -1,10 +1,9 @@
 import type { Section, Version } from '@tertius/core/schemas';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Comparison } from '@/components/editor/Comparison';
-import { Button, IconButton, Sheet } from '@/components/ui';
+import { Button, Sheet } from '@/components/ui';
 import { useEdit } from '@/hooks/editor/useEdit';
 import { writeByHand } from '@/lib/sectionChanges';
 import { toast } from '@/lib/toast';
@@ -19,7 +18,7 @@ interface HistorySheetProps {
 }
 
 export function HistorySheet({ section, label, passages, open, onClose }: HistorySheetProps) {
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation('editor');
   const edit = useEdit();
   const [chosen, setChosen] = useState<Version | null>(null);
   const showList = () => setChosen(null);
@@ -40,11 +39,7 @@ export function HistorySheet({ section, label, passages, open, onClose }: Histor
       scroll={false}
       title={t('history.title')}
       subtitle={chosen ? writtenAt(chosen) : label}
-      leading={
-        chosen && (
-          <IconButton icon={ArrowLeft} variant="fill" label={t('common:back')} onPress={showList} />
-        )
-      }
+      onBack={chosen ? showList : undefined}
       footer={chosen && <Button label={t('history.restore')} onPress={() => restore(chosen)} />}
     >
       <ScrollView

@@ -1,6 +1,6 @@
-import { pairNotes } from '@tertius/core/outline';
+import { pairNotes, withNote } from '@tertius/core/outline';
 import { LIMITS } from '@tertius/core/schemas';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SaveProblem } from '@/components/editor/SaveProblem';
@@ -9,16 +9,15 @@ import { useAutosave, type Autosave } from '@/hooks/editor/useAutosave';
 import { useLibrary } from '@/hooks/library';
 import { oneLine } from '@/lib/oneLine';
 import { idsOf } from '@/lib/sectionChanges';
-import { KeyPoint, type ReadingProps } from './Points';
+import { KeyPoint, Points, type ReadingProps } from './Points';
 
 interface NotesEditorProps extends ReadingProps {
   label: string;
   editing: boolean;
-  /** The notes as they are read, shown unless they are being edited or could not be saved. */
-  children: ReactNode;
 }
 
-export function NotesEditor({ editing, children, ...props }: NotesEditorProps) {
+/** The points and notes to read, or their fields while they are being edited or are unsaved. */
+export function NotesEditor({ editing, label, ...props }: NotesEditorProps) {
   const { section, content } = props.entry;
   const library = useLibrary();
   const field = useAutosave({
@@ -28,10 +27,10 @@ export function NotesEditor({ editing, children, ...props }: NotesEditorProps) {
     write: (speakerNotes, base) =>
       library.apply({ type: 'outline.write', ...idsOf(section), ...content, speakerNotes, base }),
   });
-  if (!editing && field.state === 'saved') return children;
+  if (!editing && field.state === 'saved') return <Points {...props} onMend={field.replace} />;
   return (
     <>
-      <NoteFields {...props} field={field} />
+      <NoteFields {...props} label={label} field={field} />
       <SaveProblem field={field} />
     </>
   );
@@ -55,7 +54,7 @@ function NoteFields({
     className: 'min-h-14 rounded-xl bg-fill px-3 py-2.5 font-serif text-xl leading-8',
   };
   const changeNote = (index: number) => (typed: string) =>
-    field.change(points.map(({ note }, other) => (other === index ? typed : note)).join('\n'));
+    field.change(withNote(points, index, typed));
 
   return (
     <>

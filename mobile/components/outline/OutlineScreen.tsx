@@ -8,6 +8,7 @@ import { LeaveGuard } from '@/components/editor/LeaveGuard';
 import { SermonUnavailable } from '@/components/editor/SermonUnavailable';
 import { Button, EmptyState, KeyboardScroll, Screen, ScreenHeader } from '@/components/ui';
 import { useSectionLabels } from '@/hooks/editor/useSectionLabels';
+import { useTopFirst } from '@/hooks/editor/useTopFirst';
 import { useSermon } from '@/hooks/library';
 import { OutlineBar } from './OutlineBar';
 import { OutlineSection } from './OutlineSection';
@@ -24,13 +25,14 @@ function Outline({ doc }: { doc: SermonDoc }) {
   const { sermon } = doc;
   const { t } = useTranslation('outline');
   const entries = useMemo(() => outlineOf(doc), [doc]);
+  const shown = useTopFirst(entries);
   const labelOf = useSectionLabels(entries.map(({ section }) => section));
   const editor = `/sermon/${sermon.id}/edit`;
   return (
     <Screen className="bg-card">
       <ScreenHeader title={t('title')} subtitle={sermon.title} back={editor} />
       <KeyboardScroll className="grow px-5 pb-6" disableScrollOnKeyboardHide>
-        {entries.map((entry) => (
+        {shown.map((entry) => (
           <OutlineSection
             key={entry.section.id}
             entry={entry}

@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, IconButton, Text } from '@/components/ui';
+import { useLibrary } from '@/hooks/library';
 import { KeptNotes, RemoveKeptNotes } from './KeptNotes';
 import { NotesEditor } from './NotesEditor';
-import { Points } from './Points';
 
 const FONT_SIZE = 22;
 
@@ -19,6 +19,7 @@ interface OutlineSectionProps {
 
 export function OutlineSection({ entry, label, passages }: OutlineSectionProps) {
   const { t } = useTranslation('outline');
+  const library = useLibrary();
   const [editing, setEditing] = useState(false);
   const reading = { entry, passages, fontSize: FONT_SIZE };
   const { kind, position, wordCount } = entry.section;
@@ -42,7 +43,10 @@ export function OutlineSection({ entry, label, passages }: OutlineSectionProps) 
             variant={editing ? 'tinted' : 'plain'}
             label={t(editing ? 'doneEditing' : 'editNotes', { label })}
             className="-mr-2"
-            onPress={() => setEditing(!editing)}
+            onPress={() => {
+              library.flush();
+              setEditing(!editing);
+            }}
           />
         </View>
         <Text
@@ -54,9 +58,7 @@ export function OutlineSection({ entry, label, passages }: OutlineSectionProps) 
         </Text>
         {entry.stale && <Badge tone="warning" label={t('stale')} className="mt-2" />}
       </View>
-      <NotesEditor {...reading} label={label} editing={editing}>
-        <Points {...reading} />
-      </NotesEditor>
+      <NotesEditor {...reading} label={label} editing={editing} />
       <KeptNotes {...reading} action={<RemoveKeptNotes entry={entry} />} />
     </View>
   );

@@ -1,4 +1,4 @@
-import type { OutlineEntry } from '@tertius/core/outline';
+import { withNote, type OutlineEntry } from '@tertius/core/outline';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,11 +30,16 @@ export function KeyPoint({ text, passages, fontSize, children }: KeyPointProps) 
   );
 }
 
+interface PointsProps extends ReadingProps {
+  /** Takes the speaker notes with one quotation corrected. */
+  onMend?: (speakerNotes: string) => void;
+}
+
 /** A section's key points, each with its speaker note beneath. */
-export function Points({ entry: { points, looseNotes }, ...setting }: ReadingProps) {
+export function Points({ entry: { points, looseNotes }, onMend, ...setting }: PointsProps) {
   const { t } = useTranslation('outline');
-  const note = (text: string) =>
-    text.trim() !== '' && <Prose variant="reading" text={text} {...setting} />;
+  const note = (text: string, mend = onMend) =>
+    text.trim() !== '' && <Prose variant="reading" text={text} onMend={mend} {...setting} />;
   if (points.length === 0)
     return note(looseNotes) || <Text variant="meta">{t('emptySection')}</Text>;
   return (
@@ -42,7 +47,7 @@ export function Points({ entry: { points, looseNotes }, ...setting }: ReadingPro
       <View role="list" style={{ gap: setting.fontSize }}>
         {points.map((point, index) => (
           <KeyPoint key={index} text={point.text} {...setting}>
-            {note(point.note)}
+            {note(point.note, onMend && ((text) => onMend(withNote(points, index, text))))}
           </KeyPoint>
         ))}
       </View>

@@ -1,4 +1,4 @@
-import { outlineOf } from '@tertius/core/outline';
+import { outlineOf, type OutlineEntry } from '@tertius/core/outline';
 import type { SermonDoc } from '@tertius/core/schemas';
 import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
@@ -20,6 +20,9 @@ import { TimerBar } from './TimerBar';
 /** A thumb that strays to the edge must not close the sermon. */
 const FULL_SCREEN = { gestureEnabled: false, autoHideHomeIndicator: true };
 
+const hasSomethingToSay = ({ section, points, looseNotes, keptNotes }: OutlineEntry) =>
+  points.length > 0 || (section.heading + looseNotes + keptNotes).trim() !== '';
+
 export function PreachScreen() {
   const { t } = useTranslation('outline');
   const query = useSermon(useLocalSearchParams<{ id: string }>().id);
@@ -37,7 +40,7 @@ export function PreachScreen() {
 function Pulpit({ doc }: { doc: SermonDoc }) {
   const { sermon } = doc;
   const { t } = useTranslation('outline');
-  const entries = useMemo(() => outlineOf(doc), [doc]);
+  const entries = useMemo(() => outlineOf(doc).filter(hasSomethingToSay), [doc]);
   const sections = entries.map(({ section }) => section);
   const labelOf = useSectionLabels(sections);
   const index = useDelivery(({ sectionId }) =>

@@ -51,6 +51,11 @@ export function useAutosave({ stored, row, limit, write }: AutosaveOptions) {
     setState('saved');
   }
 
+  function replace(whole: string) {
+    change(whole);
+    save();
+  }
+
   const saveLatest = useEffectEvent(save);
   const typing = state === 'typing';
 
@@ -70,7 +75,7 @@ export function useAutosave({ stored, row, limit, write }: AutosaveOptions) {
   useEffect(() => () => saveLatest(), []);
   useEffect(() => (state === 'saved' ? undefined : markUnsaved(field, state)), [field, state]);
 
-  return { text, state, limit, change, save };
+  return { text, state, limit, change, save, replace };
 }
 
 export type Autosave = ReturnType<typeof useAutosave>;

@@ -20,7 +20,7 @@ export function useLooseEnds(sermon: Sermon, sections: readonly Section[]) {
   const queries = useQueryClient();
 
   async function endsOf({ id, position, body }: Section) {
-    const { checks } = await queries.fetchQuery(
+    const { checks } = await queries.query(
       quotationsQuery({ text: body, earlier: [] }, sermon.passages),
     );
     const quotations = checks

@@ -21,5 +21,7 @@ export function useRevision(section: Section) {
   const accept = ({ body, outline }: Proposal) =>
     edit({ ...writeByHand(section, body), source: 'proposal', outline });
 
-  return { request, proposal, propose, accept, forget: () => setProposal(null) };
+  const mend = (body: string) => setProposal(proposal ? { ...proposal, body } : null);
+
+  return { request, proposal, propose, accept, mend, forget: () => setProposal(null) };
 }

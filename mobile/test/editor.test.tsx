@@ -1,0 +1,242 @@
+import { fingerprint } from '@tertius/core/text';
+import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState, TextInput } from 'react-native';
+import { Outbox } from '@/services/library/Outbox';
+import { usePulpit } from '@/stores/pulpit';
+import { sampleSermon } from '../../test/support/sermons';
+import { button, press } from './support/fakeAssistant';
+import { renderApp, settle } from './support/renderApp';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
+
+const DRAFTED = 'As the assistant drafted it. [Add a story]';
+const field = () => screen.getByLabelText('Introduction text');
+const type = (text) => fireEvent.changeText(field(), text);
+
+async function open(view) {
+  const sermon = sampleSermon({
+    words: 90,
+    sections: [{}, { id: 'intro', body: DRAFTED }, { id: 'end' }],
+  });
+  const { sermonId } = sermon;
+  const path = `/sermon/${sermonId}/${view}`;
+  const listeners = new Set();
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  const app = await renderApp({ url: path, changes: [sermon] });
+  return {
+    ...app,
+    doc: () => app.sync.sermons.get(sermonId),
+    writes: () =>
+      app.sync.changes.filter(({ type, id }) => type === 'section.write' && id !== 'seed'),
+    writeElsewhere: (body) =>
+      app.sync.apply({ type: 'section.write', sermonId, sectionId: 'intro', body, source: 'hand' }),
+    async become(state) {
+      act(() => listeners.forEach((listener) => listener(state)));
+      await settle();
+    },
+  };
+}
+
+describe('autosave', () => {
+  test('waits for one second without a keystroke', async () => {
+    const app = await open('edit');
+    type('One');
+    await settle(900);
+    type('One two');
+    await settle(999);
+    expect(screen.getByText('Saving…')).toBeOnTheScreen();
+    await settle(1);
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+    await settle(500);
+    expect(app.writes()).toMatchObject([
+      { body: 'One two', base: fingerprint(DRAFTED), source: 'hand' },
+    ]);
+  });
+
+  test('saves every five seconds of unbroken typing, each on top of the last', async () => {
+    const app = await open('edit');
+    for (let keys = 1; keys <= 21; keys++) {
+      type('a'.repeat(keys));
+      await settle(500);
+    }
+    expect(app.writes()).toMatchObject([
+      { body: 'a'.repeat(10), base: fingerprint(DRAFTED) },
+      { body: 'a'.repeat(20), base: fingerprint('a'.repeat(10)) },
+    ]);
+    expect(field()).toHaveTextContent('a'.repeat(21));
+  });
+
+  test.each([
+    ['blur', () => fireEvent(field(), 'blur')],
+    ['backgrounding', (app) => app.become('background')],
+    ['leaving', () => press('Back')],
+  ])('does not wait on %s', async (_, interrupt) => {
+    const app = await open('edit');
+    type('Kept\r\nwhole\u0000');
+    await interrupt(app);
+    await settle(400);
+    expect(app.writes()).toMatchObject([{ body: 'Kept\nwhole' }]);
+  });
+
+  test('keeps unsaved text through a pull, and names the text that it started from', async () => {
+    const app = await open('edit');
+    type('Mine');
+    app.writeElsewhere('Theirs, in four words');
+    await app.become('active');
+    expect(screen.getByText('4 words')).toBeOnTheScreen();
+    expect(field()).toHaveTextContent('Mine');
+    await settle(1500);
+    expect(app.writes()).toMatchObject([{ body: 'Mine', base: fingerprint(DRAFTED) }]);
+  });
+
+  test('writes nothing when the typing is undone, and then shows what was pulled', async () => {
+    const app = await open('edit');
+    type(`${DRAFTED}!`);
+    app.writeElsewhere('Theirs');
+    await app.become('active');
+    type(DRAFTED);
+    await settle(1500);
+    expect(app.writes()).toEqual([]);
+    expect(field()).toHaveTextContent('Theirs');
+  });
+
+  test('queues what was being typed when the session ends', async () => {
+    const app = await open('edit');
+    const queued = jest.spyOn(Outbox.prototype, 'add');
+    type('Mid-sentence');
+    app.accounts.sessions.clear();
+    await app.become('active');
+    expect(screen).toHavePathname('/sign-in');
+    expect(queued).toHaveBeenLastCalledWith(expect.objectContaining({ body: 'Mid-sentence' }));
+    queued.mockRestore();
+  });
+
+  test('shows a failure, asks before leaving, and saves on Retry', async () => {
+    const app = await open('edit');
+    const full = jest.spyOn(Outbox.prototype, 'add').mockImplementation(() => {
+      throw new Error('The disk is full.');
+    });
+    type('Not lost');
+    await settle(1000);
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
+    await press('Back');
+    await press('Keep editing');
+
+    full.mockRestore();
+    await press('Retry');
+    await settle(400);
+    expect(app.writes()).toMatchObject([{ body: 'Not lost' }]);
+  });
+});
+
+test('jumping to a prompt selects it in a field that leaves scrolling to the page', async () => {
+  TextInput.prototype.setSelection = jest.fn();
+  await open('edit');
+  await settle();
+  await press(/^1 prompt to fill in/);
+  expect(TextInput.prototype.setSelection).toHaveBeenCalledWith(
+    DRAFTED.indexOf('['),
+    DRAFTED.length,
+  );
+  expect(field()).toHaveProp('scrollEnabled', false);
+});
+
+test('a section can be moved without dragging', async () => {
+  const app = await open('edit');
+  await press('Reorder sections');
+  expect(button('Move Conclusion down')).toBeDisabled();
+  await press('Move Introduction down');
+  await settle(400);
+  expect(app.sync.changes.at(-1).sectionIds.slice(1)).toEqual(['end', 'intro']);
+});
+
+describe('a proposal', () => {
+  const outline = { heading: 'Warmer', keyPoints: ['God is near'], speakerNotes: 'Slowly.' };
+
+  async function propose() {
+    const app = await open('edit');
+    await press('Revise with AI: Introduction');
+    await press('Make it warmer');
+    await press('Revise');
+    const [stream] = app.server.streams;
+    expect(stream.body).toMatchObject({ sectionId: 'intro', instruction: 'Make it warmer.' });
+    act(() => stream.emit('delta', { text: 'As the Lord' }));
+    await settle();
+    expect(screen.getByText('As the Lord')).toBeOnTheScreen();
+
+    const doc = app.doc();
+    const sections = [{ ...doc.sections[1], body: 'As the Lord drafted it.' }];
+    act(() =>
+      stream.emit('done', {
+        sections,
+        outline: [{ ...doc.outline[1], ...outline }],
+        baseBody: DRAFTED,
+      }),
+    );
+    await settle();
+    jest.clearAllMocks();
+    return app;
+  }
+
+  test('is written with its outline on Accept, once however often that is tapped', async () => {
+    const app = await propose();
+    await press('Accept');
+    await press('Accept');
+    await settle(400);
+    expect(app.writes()).toMatchObject([
+      { body: 'As the Lord drafted it.', source: 'proposal', outline },
+    ]);
+    expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
+  });
+
+  test('writes nothing on Discard', async () => {
+    const app = await propose();
+    await press('Discard');
+    await settle(400);
+    expect(app.writes()).toEqual([]);
+    expect(Haptics.impactAsync).toHaveBeenCalledWith('light');
+  });
+});
+
+test('a speaker note corrected offline shows at once and syncs later', async () => {
+  const app = await open('outline');
+  await app.setOnline(false);
+  await press('Edit notes for Introduction');
+  fireEvent.changeText(screen.getAllByLabelText(/^Note for/)[0], 'Look up.\nWait.');
+  await press('Finish editing notes for Introduction');
+  expect(screen.getByText('Look up. Wait.')).toBeOnTheScreen();
+  await app.setOnline(true);
+  expect(app.doc().outline[1].speakerNotes).toMatch(/^Look up\. Wait\.\n.+\n.+$/);
+});
+
+test('preaching keeps the screen awake, and its place and timer outlast time in another app', async () => {
+  const app = await open('preach');
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  expect(usePulpit.getState().active).toBe(true);
+  await press(/^Next/);
+
+  await app.become('background');
+  jest.setSystemTime(Date.now() + 7 * 60_000);
+  await app.become('active');
+  await settle(500);
+  expect(screen.getByText('Introduction · 2 of 3')).toBeOnTheScreen();
+  expect(screen.getByRole('timer')).toHaveTextContent(/^7:0\d/);
+
+  deactivateKeepAwake.mockClear();
+  await press('Leave the preaching view');
+  expect(deactivateKeepAwake).toHaveBeenCalled();
+  expect(usePulpit.getState().active).toBe(false);
+});
