@@ -43,7 +43,7 @@ module.exports = {
       { path: '^mobile/components/ui/' },
       {
         path: '^(mobile/(components|services)|core)/',
-        pathNot: '^(mobile/components/ui|core/src/text)/',
+        pathNot: '^(mobile/components/ui|core/src/(text|schemas))/',
       },
     ),
   ],
@@ -51,7 +51,7 @@ module.exports = {
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '^(mobile/(dist[^/]*|ios|android|\\.expo)|core/data)/|node_modules' },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: `${__dirname}/mobile/tsconfig.json` },
+    tsConfig: { fileName: 'tsconfig.json' },
     enhancedResolveOptions: {
       exportsFields: ['exports'],
       conditionNames: ['import', 'require', 'default'],
