@@ -14,8 +14,10 @@ function project(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/emptyModule.js',
-      // Metro reads this package's source; its CommonJS build breaks worklets.
+      // Metro reads these from source; their CommonJS builds break worklets.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^@/(.*)$': '<rootDir>/$1',
     },
     transform: { [SCRIPTS]: babel, '\\.mjs$': babel },

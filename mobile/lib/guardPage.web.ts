@@ -6,7 +6,8 @@ export function guardPage(hold: (proceed: () => void) => void) {
   const guard = new AbortController();
   const { signal } = guard;
   // Older browsers lack the Navigation API.
-  const { navigation }: Partial<Window> = window;
+  const browser: Partial<Window> = window;
+  const { navigation } = browser;
 
   window.addEventListener('beforeunload', (event) => event.preventDefault(), { signal });
   navigation?.addEventListener(

@@ -1,4 +1,4 @@
-/* global navigator, window */
+/* global window */
 
 // Browsers offer service workers on HTTPS and localhost only.
-window.addEventListener('load', () => navigator.serviceWorker?.register('/sw.js'));
+window.addEventListener('load', () => window.navigator.serviceWorker?.register('/sw.js'));

@@ -22,7 +22,6 @@ export interface SheetPanelProps {
   subtitle?: string;
   /** For a sheet with pages: adds a Back button, which Android's back button and Escape also press. */
   onBack?: () => void;
-  leading?: ReactNode;
   /** Pinned under the content. */
   footer?: ReactNode;
   /** A share of the screen, such as 0.9. Without it the sheet fits its content. */
@@ -51,7 +50,6 @@ export function SheetPanel({
   onClose,
   title,
   subtitle,
-  leading,
   onBack,
   footer,
   height,
@@ -123,7 +121,6 @@ export function SheetPanel({
                 }}
               >
                 <View className="flex-row items-center gap-3 px-5 pb-3">
-                  {leading}
                   {onBack && (
                     <IconButton
                       icon={ArrowLeft}
