@@ -32,7 +32,7 @@ export function readPrompt(prompt: string) {
     /** The verses in the first of these tags that has any. */
     verses(...names: string[]): Verse[] {
       const lines = names.map(tag).find(Boolean) ?? '';
-      return [...lines.matchAll(/^(.+?) \| (.+)(?<!\])$/gm)].map(
+      return [...lines.matchAll(/^"(.+?)": (.+)(?<!\])$/gm)].map(
         ([, reference = '', text = '']) => ({ reference, text }),
       );
     },

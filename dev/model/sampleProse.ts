@@ -85,7 +85,7 @@ export function revisedBody(reading: Reading): string {
   if (paragraphs.length === 0) return toLength([LABEL], verses, 0, words);
   if (/short|cut|trim|tight/i.test(request)) return toLength(paragraphs, verses, 0, words * 0.6);
   if (/long|expand/i.test(request)) return toLength(paragraphs, verses, words, words * 1.4);
-  return [...paragraphs, `*Sample revision.* ${HOPEFUL}`].join('\n\n');
+  return [...paragraphs, `Sample revision. ${HOPEFUL}`].join('\n\n');
 }
 
 export function answerAbout(verses: Verse[], question: string): string {

@@ -1,6 +1,6 @@
 // The stand-in's whole stock of words. In a paragraph, PHRASE becomes a few words of the passage.
 
-export const LABEL = '*Sample text from the development model.*';
+export const LABEL = 'Sample text from the development model.';
 
 export const FALLBACK_VERSE = {
   reference: 'Psalm 46:1',

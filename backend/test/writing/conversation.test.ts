@@ -171,7 +171,7 @@ test('a proposal for one section streams its text and brings its outline item', 
     { doc: desk.doc, sectionId: section.id, instruction: 'Warmer', voice: NO_VOICE },
     desk.run(),
   );
-  expect(proposal.body).toContain(`${section.body}\n\n*Sample revision.*`);
+  expect(proposal.body).toContain(`${section.body}\n\nSample revision.`);
   expect(desk.shown()).toBe(proposal.body);
   expect(proposal.outline.heading).toBe(section.heading);
   expect(desk.model.calls[0].prompt).toMatch(/<current>[^]*\{\{Romans 8:\d+\}\}[^]*<\/current>/);
@@ -206,7 +206,7 @@ test('a move to another text grounds the rewrite in it, and the outline follows'
   );
   await desk.say('Preach it from the shepherd psalm instead');
   expect(desk.doc.sermon.passages).toBe('Psalm 23');
-  expect(desk.model.calls[1].prompt).toContain('<passage>\nPsalm 23:1 | ');
+  expect(desk.model.calls[1].prompt).toContain('<passage>\n"Psalm 23:1": ');
   expect(outlineOf(desk.doc)[0].points).toEqual([
     { text: 'The shepherd stays.', note: 'Announce the text: Psalm 23.' },
   ]);

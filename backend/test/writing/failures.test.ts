@@ -1,5 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { isSection, plan, sketch, startWriting } from './support';
+import { isSection, plan, sketches, startWriting } from './support';
 
 const only = (key, mode) => (call) => (isSection(call, key) ? mode : 'sample');
 
@@ -25,9 +25,10 @@ test('after one bad reply, a new attempt clears its words away', async () => {
 });
 
 test.each([
-  ['41 sections', plan({ sections: Array(40).fill(sketch()) })],
-  ['too few sections for the length', plan({ sections: Array(3).fill(sketch()) })],
-  ['a second title', plan({ sections: Array(9).fill(sketch({ kind: 'title' })) })],
+  ['41 sections', plan({ sections: sketches(40) })],
+  ['too few sections for the length', plan({ sections: sketches(3) })],
+  ['a second title', plan({ sections: sketches(9, { kind: 'title' }) })],
+  ['one section over and over', plan({ sections: sketches(9, { heading: 'Prayer' }) })],
   ['an empty title', plan({ title: ' ' })],
   ['prose in place of JSON', 'Here is your sermon.'],
 ])('a plan with %s is invalid', async (_, reply) => {

@@ -1,6 +1,6 @@
 import { checkQuotations } from '@tertius/core/scripture';
 import { describe, expect, test } from 'vitest';
-import { isSection, plan, sketch, startWithDraft, startWriting } from './support';
+import { isSection, plan, sketches, startWithDraft, startWriting } from './support';
 
 const LENGTHS = [15, 20, 25, 30, 35, 40, 45, 50, 55, 60];
 const wordsAsked = ({ prompt }) => Number(/Write about (\d+) words/.exec(prompt)?.[1]);
@@ -121,19 +121,19 @@ test('with a concurrency of 1, each section sees all those before it', async () 
 
 test('for a theme the plan picks the texts, and one that does not exist is dropped', async () => {
   const desk = startWriting({ sermon: { sourceType: 'theme', sourceText: 'anxiety' } });
-  const sections = Array(9).fill(sketch({ verses: ['Philippians 4:99', 'Phil. 4:7'] }));
+  const sections = sketches(9, { verses: ['Philippians 4:99', 'Phil. 4:7'] });
   desk.model.script(plan({ texts: ['Hezekiah 3:1', 'Phil 4:6-7'], sections }));
   await desk.say();
   const [planCall, sectionCall] = desk.model.calls;
   expect(planCall.prompt).toMatch(/^<suggested>$/m);
   expect(desk.doc.sermon.passages).toBe('Philippians 4:6-7');
-  expect(sectionCall.prompt).toContain('Philippians 4:6 | Be careful for nothing');
+  expect(sectionCall.prompt).toContain('"Philippians 4:6": Be careful for nothing');
   expect(sectionCall.prompt).not.toMatch(/Hezekiah|4:99/);
 });
 
 test('no two sections are given the same image', async () => {
   const desk = startWriting();
-  desk.model.script(plan({ sections: Array(9).fill(sketch({ image: 'A lighthouse' })) }));
+  desk.model.script(plan({ sections: sketches(9, { image: 'A lighthouse' }) }));
   await desk.say();
   expect(
     desk.model.calls.find((call) => isSection(call, 's2')).prompt.match(/A lighthouse/g),
@@ -148,3 +148,14 @@ test.each(['Psalm 119', 'Jude 24', 'Hebrews 9:1-10:14', 'Psalm 23; John 14:1-6',
     expect(Math.abs(desk.words() / 3900 - 1)).toBeLessThanOrEqual(0.1);
   },
 );
+
+test('a sermon has one introduction, however many the plan names', async () => {
+  const desk = startWriting();
+  desk.model.script(plan({ sections: sketches(9, { kind: 'introduction' }) }));
+  await desk.say();
+  expect(desk.sections().map(({ kind }) => kind)).toEqual([
+    'title',
+    'introduction',
+    ...Array(8).fill('point'),
+  ]);
+});

@@ -56,8 +56,8 @@ test('the profile, notes, audience and study data reach drafts, turns and propos
     expect(prompt).toContain('Never reuse its names, stories');
     expect(prompt).toContain('<notes>\nThe mill closed in March.\n</notes>');
     expect(prompt).toContain('Audience: Farmers');
-    expect(prompt).toContain('Romans 8:28 | And we know that all things work together');
-    expect(prompt).toContain('Romans 8:27 | And he that searcheth the hearts');
+    expect(prompt).toContain('"Romans 8:28": And we know that all things work together');
+    expect(prompt).toContain('"Romans 8:27": And he that searcheth the hearts');
     expect(prompt).toMatch(/<lexicon>\n“.+” \(Romans 8:\d+\): Greek /);
   }
 });
@@ -78,7 +78,7 @@ test('a passage question is grounded in the text, its lexicon entries and relate
   expect(prompt).toMatch(/<lexicon>\n[^<]*“[^”]*slaughter” \(Romans 8:36\): Greek/);
   expect(prompt).toMatch(/<related>\n[^<]*Psalm 44:22/);
   expect(prompt).toContain('Make no claim about Greek, Hebrew or Aramaic beyond');
-  expect(prompt).toContain('Isaiah 53:7 | He was oppressed');
+  expect(prompt).toContain('"Isaiah 53:7": He was oppressed');
   expect(prompt).toContain('Paul is.');
   expect(prompt).toContain(VOICE.convictions);
   expect(answer).toContain('> “As it is written, For thy sake');
@@ -154,7 +154,7 @@ test('notes in a script that costs many tokens stay whole, and so does the passa
   const desk = await startWithDraft({ sermon: { notes, targetLengthMin: 60 } });
   for (const call of desk.model.calls) {
     expect(call.prompt).toContain(notes);
-    expect(call.prompt).toMatch(/Romans 8:39 \| .*our Lord\.\n<\/passage>/);
+    expect(call.prompt).toMatch(/"Romans 8:39": .*our Lord\.\n<\/passage>/);
     expect(tokensUsed(call)).toBeLessThanOrEqual(32_768);
   }
 });

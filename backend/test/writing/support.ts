@@ -115,7 +115,7 @@ export async function startWithDraft(options?: Options) {
 export const isSection = (call: { prompt: string }, key: string) =>
   call.prompt.includes(`Write section ${key} `);
 
-export const sketch = (fields = {}) => ({
+const sketch = (fields = {}) => ({
   kind: 'point',
   heading: 'A heading',
   claim: 'God keeps his word.',
@@ -124,6 +124,9 @@ export const sketch = (fields = {}) => ({
   handover: '',
   ...fields,
 });
+
+export const sketches = (length: number, fields = {}) =>
+  Array.from({ length }, (_, index) => sketch({ heading: `Heading ${index + 1}`, ...fields }));
 
 export const write = (key: string, fields = {}) => ({
   key,
@@ -147,6 +150,6 @@ export const plan = (fields = {}) => ({
   bigIdea: 'God keeps his word.',
   title: 'Kept',
   texts: ['Romans 8:28'],
-  sections: Array.from({ length: 9 }, () => sketch()),
+  sections: sketches(9),
   ...fields,
 });

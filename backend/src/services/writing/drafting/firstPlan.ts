@@ -21,6 +21,22 @@ import {
   type PlannedSection,
 } from './plan';
 
+type Sketch = z.infer<typeof sketchReply>;
+
+const areDistinct = (sketches: Sketch[]) =>
+  new Set(sketches.map(({ heading, claim }) => `${heading} ${claim}`.toLowerCase())).size ===
+  sketches.length;
+
+/** A sermon greets once and closes once, whatever the plan calls its middle sections. */
+function withOneOpening(sketches: Sketch[]): Sketch[] {
+  return sketches.map((sketch, index) => {
+    const misplaced =
+      (sketch.kind === 'introduction' && index > 0) ||
+      (sketch.kind === 'conclusion' && index < sketches.length - 1);
+    return misplaced ? { ...sketch, kind: 'point' } : sketch;
+  });
+}
+
 /** A server that enforces schemas is held to the usual count; any workable count is accepted. */
 function planReply(minutes: number, fewest: number, most: number) {
   return z.object({
@@ -31,6 +47,8 @@ function planReply(minutes: number, fewest: number, most: number) {
       .array(sketchReply.refine(({ heading }) => heading, 'Give each section a heading.'))
       .min(fewestSections(wordsFor(minutes)))
       .max(LIMITS.sections - 1)
+      .refine(areDistinct, 'Give each section a heading and a claim of its own.')
+      .overwrite(withOneOpening)
       .meta({ minItems: fewest, maxItems: most }),
   });
 }

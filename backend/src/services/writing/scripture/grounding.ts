@@ -35,6 +35,9 @@ export function mainPassages(sermon: Sermon): PassageRef[] {
   return sermon.passages ? resolve([sermon.passages]) : startingPassages(sermon);
 }
 
+// In quotation marks, a reference that a model copies into its reply ends before the verse begins.
+const verseLine = (reference: string, text: string) => `"${reference}": ${text}`;
+
 /** Exact text, one verse a line, each after its own reference. */
 export async function versesBlock(
   tag: string,
@@ -43,9 +46,8 @@ export async function versesBlock(
 ): Promise<Block> {
   const passages = references.slice(0, MAX_PASSAGES).map(async (reference) => {
     const verses = await loadVerses(reference);
-    return verses.map(
-      ({ verse, text }) =>
-        `${formatReference({ ...reference, verseStart: verse, verseEnd: verse })} | ${text}`,
+    return verses.map(({ verse, text }) =>
+      verseLine(formatReference({ ...reference, verseStart: verse, verseEnd: verse }), text),
     );
   });
   return { tag, content: [...new Set((await Promise.all(passages)).flat())].join('\n'), maxTokens };
@@ -84,7 +86,7 @@ export async function passageBlocks(references: PassageRef[]): Promise<Block[]> 
     { tag: 'lexicon', content: entries.join('\n'), maxTokens: 700 },
     {
       tag: 'related',
-      content: related.map(({ reference, text }) => `${reference} | ${text}`).join('\n'),
+      content: related.map(({ reference, text }) => verseLine(reference, text)).join('\n'),
       maxTokens: 600,
     },
   ];
