@@ -16,7 +16,7 @@ test('a 15-minute funeral sermon on John 3:16 streams in, becomes ready and is o
   await button('New sermon').first().click();
   await page.getByRole('textbox', { name: 'Scripture passage' }).fill('John 3:16');
   await page.getByRole('radio', { name: 'Funeral' }).click();
-  for (let step = 0; step < 3; step += 1) await button('Decrease Target length').click();
+  for (let step = 0; step < 3; step += 1) await button('Decrease target length').click();
   await button('Start').dblclick();
 
   await expect(dots).toBeVisible();

@@ -31,7 +31,7 @@ function Note({ used }: { used: number }) {
     );
   }
   return (
-    <Text className="text-center text-xs text-muted">
+    <Text maxFontSizeMultiplier={1.3} className="text-center text-xs text-muted">
       {used >= COUNT_FROM ? t('common:counter', { used, limit }) : t('disclaimer')}
     </Text>
   );

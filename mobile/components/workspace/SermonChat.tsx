@@ -14,6 +14,7 @@ import { useConversation } from '@/hooks/assistant';
 import { takeFirstDraft } from '@/stores/firstDraft';
 import { BriefCard } from './BriefCard';
 import { DraftCard } from './DraftCard';
+import { ViewDraftButton } from './ViewDraftButton';
 
 const STARTERS: Starter[] = [
   { name: 'hopeful', icon: Sunrise },
@@ -51,11 +52,7 @@ export function SermonChat({ doc, onViewDraft }: SermonChatProps) {
           minutes: sermon.targetLengthMin,
         })}
         leading={!onViewDraft && <AssistantMark large />}
-        actions={
-          onViewDraft && (
-            <Button label={t('viewDraft')} variant="tinted" size="sm" onPress={onViewDraft} />
-          )
-        }
+        actions={onViewDraft && <ViewDraftButton onPress={onViewDraft} />}
       />
       <Chat
         folds

@@ -61,7 +61,7 @@ export class Exchange<Kind extends AssistantKind> {
       library.flush();
       await library.sync();
     } catch (failure) {
-      return this.end({
+      this.end({
         status: 'refused',
         error: { code: 'not_synced', message: messageOf(failure) },
       });
