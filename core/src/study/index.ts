@@ -1,5 +1,5 @@
 export { headwordOf, lexiconEntry } from './lexicon';
-export { studyNotes, type StudyNotes } from './notes';
+export { studyNotes } from './notes';
 export { relatedTo } from './related';
 export { suggestPassages } from './suggest';
 export { loadTopic, topicsOf, type Topic } from './topics';

@@ -1,4 +1,4 @@
-export interface Headword {
+interface Headword {
   /** The Strong's number, such as "G26". */
   id: string;
   lemma: string;

@@ -15,7 +15,7 @@ interface WordNote extends Pick<
   reference: string;
 }
 
-export interface StudyNotes {
+interface StudyNotes {
   words: WordNote[];
   related: { reference: string; text: string }[];
 }

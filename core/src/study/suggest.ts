@@ -6,7 +6,7 @@ import { themesIn } from './themes';
 import { loadNaves } from './topics';
 import { searchTopics } from './topicSearch';
 
-export interface Suggestion {
+interface Suggestion {
   reference: PassageRef;
   /** The theme or the Nave's topic that led to it. */
   topic: string;

@@ -16,7 +16,7 @@ export interface Topic {
   subtopics: { label: string; passages: PassageRef[][] }[];
 }
 
-export interface TopicCitation {
+interface TopicCitation {
   name: string;
   label: string;
   /** The citing subtopic's place in its topic. */

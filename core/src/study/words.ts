@@ -10,7 +10,7 @@ import {
 import { readChapters, readVerses } from './files';
 
 /** A word or phrase of a verse, with the Strong's numbers behind it, such as "G26". Many have none. */
-export interface TaggedWord extends TextRange {
+interface TaggedWord extends TextRange {
   ids: string[];
 }
 

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { Card } from '@/components/ui';
 import { SHADOWS } from '@/constants/theme';
 
+/** With very large text it scrolls, so that some of the page stays in view. */
 export function FloatingBar({ children }: { children: ReactNode }) {
   const { t } = useTranslation('bible');
   return (
@@ -10,9 +12,11 @@ export function FloatingBar({ children }: { children: ReactNode }) {
       role="toolbar"
       aria-label={t('selection.label')}
       style={SHADOWS.floating}
-      className="gap-2 border border-line p-2.5"
+      className="shrink border border-line p-0"
     >
-      {children}
+      <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-2.5">
+        {children}
+      </ScrollView>
     </Card>
   );
 }

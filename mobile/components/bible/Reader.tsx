@@ -41,7 +41,7 @@ export function Reader({ reading, asked = [], picking = false, children }: Reade
         <View
           pointerEvents="box-none"
           onLayout={({ nativeEvent }) => setFloatingHeight(nativeEvent.layout.height)}
-          className="absolute bottom-0 w-full max-w-lg gap-2 self-center px-3 pb-3"
+          className="absolute bottom-0 max-h-[65%] w-full max-w-lg gap-2 self-center px-3 pb-3"
         >
           {children}
         </View>

@@ -29,13 +29,13 @@ export function ReaderToolbar({ place, onOpen }: ReaderToolbarProps) {
 
   return (
     <View className="border-b border-line">
-      <Column className="flex-row items-center gap-2 py-2 pl-4 pr-2">
+      <Column className="flex-row flex-wrap items-center gap-x-1.5 py-2 pl-4 pr-2">
         <Tappable
           aria-label={t('choosePlace', { place: name })}
           onPress={() => setSheet('books')}
-          className="shrink flex-row items-center gap-1.5 rounded-xl bg-fill pl-3.5 pr-2.5"
+          className="max-w-full flex-row items-center gap-1 rounded-xl bg-fill pl-3 pr-2"
         >
-          <Text variant="label" numberOfLines={1} className="shrink">
+          <Text variant="label" className="shrink text-[15px] leading-6">
             {name}
           </Text>
           <Icon as={ChevronDown} size={16} color="muted" />

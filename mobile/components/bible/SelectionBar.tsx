@@ -7,7 +7,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Button, Icon, IconButton, Tappable, Text } from '@/components/ui';
 import type { AskedPassage } from '@/hooks/bible/useAskedPassages';
 import { useOnline } from '@/hooks/useOnline';
@@ -40,39 +40,39 @@ export function SelectionBar({ selection, asked, onStudy, onClear }: SelectionBa
         >
           {passage}
         </Text>
-        <Button
-          size="sm"
-          variant="outline"
-          icon={BookOpenText}
-          label={t('selection.study')}
-          className="gap-1.5 rounded-full border-0 bg-fill"
-          onPress={onStudy}
-        />
-        <IconButton
-          icon={Copy}
-          variant="fill"
-          label={t('selection.copy')}
-          onPress={() => void copyPassage([selection]).then((copied) => copied && onClear())}
-        />
-        <IconButton icon={X} variant="fill" label={t('selection.clear')} onPress={onClear} />
+        <View className="flex-row items-center gap-1">
+          <Button
+            size="sm"
+            variant="outline"
+            icon={BookOpenText}
+            label={t('selection.study')}
+            className="gap-1.5 rounded-full border-0 bg-fill"
+            onPress={onStudy}
+          />
+          <IconButton
+            icon={Copy}
+            variant="fill"
+            label={t('selection.copy')}
+            onPress={() => void copyPassage([selection]).then((copied) => copied && onClear())}
+          />
+          <IconButton icon={X} variant="fill" label={t('selection.clear')} onPress={onClear} />
+        </View>
       </View>
-      {threads.length > 0 && (
-        <ScrollView className="max-h-28" contentContainerClassName="gap-1">
-          {threads.map(({ reference }) => (
-            <Tappable
-              key={reference}
-              onPress={() => openThread(reference)}
-              className="flex-row items-center gap-2 rounded-xl bg-assistant-tint px-3 py-1"
-            >
-              <Icon as={MessageCircle} size={16} color="assistant" fill="assistant" />
-              <Text className="flex-1 text-sm font-medium text-ink">
-                {t('selection.thread', { reference })}
-              </Text>
-              <Icon as={ChevronRight} size={16} color="muted" />
-            </Tappable>
-          ))}
-        </ScrollView>
-      )}
+
+      {threads.map(({ reference }) => (
+        <Tappable
+          key={reference}
+          onPress={() => openThread(reference)}
+          className="flex-row items-center gap-2 rounded-xl bg-assistant-tint px-3 py-1"
+        >
+          <Icon as={MessageCircle} size={16} color="assistant" fill="assistant" />
+          <Text className="flex-1 text-sm font-medium text-ink">
+            {t('selection.thread', { reference })}
+          </Text>
+          <Icon as={ChevronRight} size={16} color="muted" />
+        </Tappable>
+      ))}
+
       <View className="flex-row flex-wrap gap-2">
         <Button
           size="sm"

@@ -1,4 +1,4 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { noop, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { loadChapter } from '@tertius/core/scripture';
 import { useEffect } from 'react';
 import { BUNDLED_QUERY } from '@/hooks/scripture/bundledQuery';
@@ -20,7 +20,8 @@ export function useChapter({ book, chapter }: ChapterPlace) {
   useEffect(() => {
     for (const step of [-1, 1] as const) {
       const neighbour = adjacentChapter({ book, chapter }, step);
-      if (neighbour?.book === book) void client.prefetchQuery(chapterQuery(neighbour));
+      // A failure shows when that chapter is opened.
+      if (neighbour?.book === book) client.query(chapterQuery(neighbour)).catch(noop);
     }
   }, [client, book, chapter]);
   return useQuery(chapterQuery({ book, chapter }));
