@@ -29,7 +29,7 @@ export function OrderRow({ section, label, first, last, onMove }: OrderRowProps)
         </View>
       </Sortable.Handle>
       <View className="flex-1 py-2">
-        <Text variant="caption" className="text-xs">
+        <Text variant="meta" className="text-[13px] font-medium leading-5">
           {label}
         </Text>
         <Text variant="label" numberOfLines={1}>

@@ -44,10 +44,15 @@ export function OutlineBar({ sermonId }: { sermonId: string }) {
         icon={busy ? Square : Sparkles}
         variant="outline"
         disabled={!busy && blocked !== null}
-        className="grow px-3"
+        className="max-w-full grow px-3"
         onPress={busy ? stop : () => void regenerate()}
       />
-      <Button label={t('preach.title')} icon={Play} className="grow px-3" onPress={preach} />
+      <Button
+        label={t('preach.title')}
+        icon={Play}
+        className="max-w-full grow px-3"
+        onPress={preach}
+      />
     </BottomBar>
   );
 }
