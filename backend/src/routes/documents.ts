@@ -1,7 +1,7 @@
 import { MIME_TYPES } from '@tertius/core/export';
 import { IMPORT_LIMITS } from '@tertius/core/import';
 import { exportRequestSchema, manuscriptSchema } from '@tertius/core/schemas';
-import attachment from 'content-disposition';
+import { create as createContentDisposition } from 'content-disposition';
 import type { Deps } from '../services/deps';
 import { exportSermon } from '../services/documents/exportSermon';
 import { importWord } from '../services/documents/importWord';
@@ -24,7 +24,7 @@ export function documentRoutes(app: App, deps: Deps): void {
       const file = await exportSermon(deps, workers, request.userId, request.body);
       return reply
         .type(file.type)
-        .header('content-disposition', attachment(file.name))
+        .header('content-disposition', createContentDisposition(file.name))
         .send(file.bytes);
     },
   );

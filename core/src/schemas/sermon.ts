@@ -29,7 +29,6 @@ export const SECTION_KINDS = [
 /** An accepted proposal counts as the preacher's: a person chose it. */
 export const AUTHORS = ['preacher', 'assistant'] as const;
 
-export type SourceType = (typeof SOURCE_TYPES)[number];
 export type Occasion = (typeof OCCASIONS)[number];
 export type SectionKind = (typeof SECTION_KINDS)[number];
 

@@ -11,7 +11,6 @@ import { keyValueRows } from '../../../mobile/services/storage/keyValueRows';
 
 export const NETWORKS = ['good', 'losesRequest', 'losesAnswer', 'repeats', 'portal'] as const;
 export type Network = (typeof NETWORKS)[number];
-export type Phone = ReturnType<typeof createPhone>;
 
 function memoryStore() {
   const values = new Map<string, string>();
