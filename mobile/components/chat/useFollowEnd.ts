@@ -25,8 +25,10 @@ export function useFollowEnd(atFirst: boolean) {
       // The offset also falls as a reply folds, the keyboard leaves or the thread springs back.
       const scrolledUp =
         offset < Math.min(last.current.offset, range - 1) && range >= last.current.range;
+      // A trailing scroll event repeats the last offset, and must not cancel `holdPlace`.
+      const offsetChanged = offset !== last.current.offset;
       if (scrolledUp) follow(false);
-      else if (range - offset <= NEAR_END) follow(true);
+      else if (offsetChanged && range - offset <= NEAR_END) follow(true);
       last.current = { ...last.current, offset, range };
     }
 
