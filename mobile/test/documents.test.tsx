@@ -5,7 +5,7 @@ import { File, Paths } from 'expo-file-system';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { clearExportedFiles } from '@/services/files';
-import { press } from './support/actions';
+import { press, type } from './support/actions';
 import { renderApp, settle } from './support/renderApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -35,14 +35,14 @@ async function openExport({
     changes: [{ type: 'sermon.create', sermonId: 'hope', ...brief, sections }],
   });
   app.server.on('POST /export', () => SERVER_FILE);
-  if (typing) fireEvent.changeText(screen.getByDisplayValue('He *gave*.'), typing);
+  if (typing) type('Point text', typing);
   await press('Export');
   return app;
 }
 
 async function deviceRecords(app) {
   await settle(5000);
-  return app.sync.changes.filter(({ type }) => type === 'export.record');
+  return app.sync.changes.filter((change) => change.type === 'export.record');
 }
 
 const sharedFile = () => new File(shareAsync.mock.lastCall[0]);
@@ -141,7 +141,9 @@ describe('import', () => {
     await app.setOnline(false);
     const copy = await choose('Good_Friday.txt', '\uFEFFIt is finished.\r\n\r\nZoë wept.\r\n');
     expect(screen.getByDisplayValue('Good Friday')).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('It is finished.\n\nZoë wept.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Introduction text')).toHaveTextContent(
+      'It is finished. Zoë wept.',
+    );
     expect(copy.exists).toBe(false);
   });
 

@@ -3,7 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import mammoth from 'mammoth';
 import { getDocumentProxy } from 'unpdf';
 
-export const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
+const oneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
 
 /** Letters and digits alone, to compare a text however it was wrapped and punctuated. */
 export const lettersOf = (text: string) => text.replace(/[^\p{L}\p{N}]/gu, '');

@@ -1,22 +1,17 @@
-import type { Span } from "./types";
+import type { Span } from './types';
 
 /** Characters that are taken out of the text, and the style that they turn on or off. */
 interface Mark {
   start: number;
   end: number;
-  style: "bold" | "italic";
+  style: 'bold' | 'italic';
   /** 1 opens and -1 closes. 0 only hides a backslash. Null has no partner, so it stays as text. */
   step: number | null;
 }
 
 const MARKS = /\\[*_#>-]|\*+|_+/g;
 const WORD_CHARACTER = /[0-9A-Za-zÀ-ɏ]/;
-const STYLES_OF_RUN: Mark["style"][][] = [
-  [],
-  ["italic"],
-  ["bold"],
-  ["italic", "bold"],
-];
+const STYLES_OF_RUN: Mark['style'][][] = [[], ['italic'], ['bold'], ['italic', 'bold']];
 
 /**
  * Pairs asterisks and underscores in one pass. Markdown libraries search ahead from each one,
@@ -27,23 +22,21 @@ function findMarks(text: string): Mark[] {
   const waiting: Record<string, Mark[]> = {};
 
   for (const { 0: run, index } of text.matchAll(MARKS)) {
-    if (run.startsWith("\\")) {
-      marks.push({ start: index, end: index + 1, style: "italic", step: 0 });
+    if (run.startsWith('\\')) {
+      marks.push({ start: index, end: index + 1, style: 'italic', step: 0 });
       continue;
     }
     const before = text.charAt(index - 1);
     const after = text.charAt(index + run.length);
     // Inside a word, as in "70*7" or "file_name", a mark is what was typed.
-    const opens = after.trim() !== "" && !WORD_CHARACTER.test(before);
-    const closes =
-      before.trim() !== "" &&
-      (run.startsWith("*") || !WORD_CHARACTER.test(after));
+    const opens = after.trim() !== '' && !WORD_CHARACTER.test(before);
+    const closes = before.trim() !== '' && (run.startsWith('*') || !WORD_CHARACTER.test(after));
 
     let start = index;
     for (const style of STYLES_OF_RUN[run.length] ?? []) {
       const mark: Mark = {
         start,
-        end: start + (style === "bold" ? 2 : 1),
+        end: start + (style === 'bold' ? 2 : 1),
         style,
         step: null,
       };

@@ -1,5 +1,5 @@
-import { splitBlocks, type SourceBlock } from "./blocks";
-import type { TextRange } from "./types";
+import { splitBlocks, type SourceBlock } from './blocks';
+import type { TextRange } from './types';
 
 const BRACKETS = /\[[*_]{0,3}[A-Za-zÀ-ɏ][^[\]\n]{1,400}\](?!\(https?:)/g;
 // "[John 3:16]" is a citation and "[sic]" an editor's mark; neither waits to be filled in.
@@ -8,15 +8,11 @@ const INSTRUCTION = /^\[(?:add|read|insert) /i;
 
 export function promptsOf(source: string, block: SourceBlock): TextRange[] {
   const prompts: TextRange[] = [];
-  for (const match of source
-    .slice(block.textStart, block.end)
-    .matchAll(BRACKETS)) {
+  for (const match of source.slice(block.textStart, block.end).matchAll(BRACKETS)) {
     const text = match[0];
     // In a quotation, a word or two in brackets clarifies it: "he [Jesus] wept".
-    const clarifies =
-      block.shape.type === "quote" && text.split(" ").length < 3;
-    if (!INSTRUCTION.test(text) && (clarifies || NOT_A_PROMPT.test(text)))
-      continue;
+    const clarifies = block.shape.type === 'quote' && text.split(' ').length < 3;
+    if (!INSTRUCTION.test(text) && (clarifies || NOT_A_PROMPT.test(text))) continue;
     const start = block.textStart + match.index;
     prompts.push({ text, start, end: start + text.length });
   }

@@ -1,13 +1,13 @@
-import type { TextRange } from "./types";
+import type { TextRange } from './types';
 
 /**
  * Cuts spans at the edges of some source ranges, and pairs each piece with the range that it
  * lies in. Both lists are in source order, and the ranges do not overlap.
  */
-export function splitSpans<
-  S extends TextRange,
-  R extends { start: number; end: number },
->(spans: readonly S[], ranges: readonly R[]): { span: S; range: R | null }[] {
+export function splitSpans<S extends TextRange, R extends { start: number; end: number }>(
+  spans: readonly S[],
+  ranges: readonly R[],
+): { span: S; range: R | null }[] {
   const pieces: { span: S; range: R | null }[] = [];
   let index = 0;
   for (const span of spans) {

@@ -1,15 +1,11 @@
-import { Directory, File, Paths } from "expo-file-system";
-import { shareAsync } from "expo-sharing";
-import type { OutgoingFile } from "./types";
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import type { OutgoingFile } from './types';
 
-const exportFolder = () => new Directory(Paths.cache, "exports");
+const exportFolder = () => new Directory(Paths.cache, 'exports');
 
 /** Saves the file and opens the system share sheet. Resolves when the sheet closes. */
-export async function shareFile({
-  name,
-  mimeType,
-  content,
-}: OutgoingFile): Promise<void> {
+export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
   const file = new File(exportFolder(), name);
   file.create({ intermediates: true, overwrite: true });
   file.write(content);

@@ -33,8 +33,9 @@ function runsOf(paragraph: WordElement, notes: Map<WordElement, string>): Run[] 
       .map((child) => child.value ?? CHARACTERS[child.type] ?? notes.get(child) ?? '')
       .join('');
     // Markers are worked out afresh from the words, so an exported one goes, with its space.
-    if (runs[text === ' ' ? index + 1 : index]?.styleName === RUN_STYLE_NAMES.verify) return [];
-    return text ? [{ text, bold: run.isBold, italic: run.isItalic }] : [];
+    if (run.styleName === RUN_STYLE_NAMES.verify || !text) return [];
+    const beforeMarker = runs[index + 1]?.styleName === RUN_STYLE_NAMES.verify;
+    return [{ text: beforeMarker ? text.trimEnd() : text, bold: run.isBold, italic: run.isItalic }];
   });
 }
 
