@@ -9,9 +9,10 @@ export {
 export { BOOKS, findBook, verseCount, type Book } from './books';
 export { citedName, formatReference, formatReferences } from './format';
 export { checkQuotations } from './quotations/checkQuotations';
-export { overlaps, referenceTo } from './ranges';
+export { countVerses, overlaps, referenceTo } from './ranges';
 export { findReferences } from './references/findReferences';
 export { parseReference, passagesOf, type ParsedReference } from './references/parseReference';
+export { readStartingPassage } from './references/startingPassage';
 export { findMatches, searchBible } from './search';
 export type { BibleVerse, FoundReference, ScriptureCheck, TextRange } from './types';
 export type { ComparedPart } from './mending/compare';

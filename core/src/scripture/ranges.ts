@@ -26,3 +26,6 @@ export const referenceTo = ({ book, chapter, verse }: Omit<BibleVerse, 'text'>):
   verseEnd: verse,
   translation: 'KJV',
 });
+
+export const countVerses = (references: readonly PassageRef[]): number =>
+  references.reduce((sum, { verseStart, verseEnd }) => sum + verseEnd - verseStart + 1, 0);

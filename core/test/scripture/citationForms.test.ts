@@ -50,6 +50,14 @@ const FORMS = [
   'Mother said, "Never forget, "WORDS" (Romans 8:28), and eat your greens."',
   "'Tis the disciples' hope, isn't it? 'WORDS' (Romans 8:28).",
   'He stood 6\'2" and read, "WORDS" (Romans 8:28).',
+  "'_WORDS_' (Romans 8:28).",
+  '‘**WORDS**’ — Romans 8:28',
+  '"WORDS." Rom., viii, 28.',
+  'We are told in Romans 8:28 that “WORDS.”',
+  'Romans 8:28 makes it plain that “WORDS.”',
+  'I love Romans 8:28 because it says “WORDS.”',
+  'What does Romans 8:28 say? “WORDS.”',
+  '“WORDS.” Those words come from Romans 8:28.',
   '> “WORDS.” (Romans 8:28)',
   '> WORDS. (Romans 8:28)',
   '> *WORDS.* Romans 8:28',
@@ -93,4 +101,14 @@ test.each(FORMS)('%j clears the KJV and marks anything else', async (form) => {
     modern: { marked: 1, against },
     elsewhere: { marked: 1, against },
   });
+});
+
+test.each([
+  'A hymn based on Romans 8:28 begins, “WORDS.”',
+  'Spurgeon, commenting on Romans 8:28, wrote, “WORDS.”',
+  'Someone will object to Romans 8:28: “WORDS!”',
+  '“WORDS.” That is Romans 8:28.',
+  'To one who says, “WORDS,” read Romans 8:28.',
+])('%j does not credit the words to the passage', async (form) => {
+  expect(await verdicts(form, 'Nothing is ever wasted')).toEqual({ marked: 0, against: [] });
 });

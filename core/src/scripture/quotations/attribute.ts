@@ -46,6 +46,11 @@ function bondAfter(text: string, quotation: Quotation, citation: Citation): Bond
       phrasing.BESIDE_AFTER.test(between) && (standsAlone || phrasing.SAYS_NEXT.test(next));
     if (attached && (beside || phrasing.BRACKET_AFTER.test(between))) return 'credited';
     if (phrasing.CREDIT_AFTER.test(between)) return 'credited';
+    // “Hang on.” That is Romans 8:28. may be a summary, so modern wording needs "from" or "in".
+    const claimsWording =
+      /(?:in|from) +$/.test(between) ||
+      phrasing.KJV_DICTION.test(text.slice(quotation.start, quotation.end));
+    if (standsAlone && claimsWording && phrasing.NAMES_SOURCE.test(between)) return 'credited';
   }
   return nearness(text.slice(quotation.end - 1, citation.start + 1));
 }
@@ -54,16 +59,19 @@ function bondBefore(text: string, quotation: Quotation, citation: Citation): Bon
   if (quotation.start - citation.end > REACH) return null;
   const between = text.slice(citation.end, quotation.start);
   const words = text.slice(quotation.start, quotation.end);
+  const before = text.slice(Math.max(0, citation.start - PHRASE), citation.start);
+  if (phrasing.COMMENTS_ON.test(before) && !phrasing.KJV_DICTION.test(words)) return 'paragraph';
   if (between.length <= PHRASE) {
     if (phrasing.CREDIT_BEFORE.test(between)) return 'credited';
+    if (phrasing.ASKS_FOR_WORDING.test(between)) return 'credited';
+    if (/^,? +that +["“‘']$/.test(between) && phrasing.SAYS_IN.test(before)) return 'credited';
     if (phrasing.BESIDE_BEFORE.test(between) && !isTitle(words)) return 'credited';
   }
   // A colon or a block quote carries a sentence over the paragraph break.
   const carried = quotation.form === 'block' || /: *\n/.test(between);
   const lead = carried ? between.replace(/\n[\s>"“‘']*$/, ' ') : between;
   const bond = nearness(lead + words.charAt(0));
-  if (/^\.[\s>"“]*$/.test(between)) {
-    const before = text.slice(Math.max(0, citation.start - PHRASE), citation.start);
+  if (/^[.?][\s>"“]*$/.test(between)) {
     const isReading = phrasing.NAMES_THE_READING.test(before) || phrasing.KJV_DICTION.test(words);
     const isSigned = /\n[> ]*-/.test(words);
     return isReading && !isSigned ? 'credited' : bond;

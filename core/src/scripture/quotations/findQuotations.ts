@@ -89,7 +89,7 @@ export function findQuotations(
   text: string,
   citations: readonly TextRange[],
 ): Quotation[] {
-  const quoted = findQuoted(text);
+  const quoted = findQuoted(source, text);
   const blocks = Array.from(source.matchAll(BLOCK_QUOTE), ({ 0: block, index }) => ({
     start: index,
     end: index + block.length,

@@ -1,6 +1,7 @@
 import type { PassageRef } from '../../schemas';
 import { loadChapter, loadPassage } from '../bible';
 import { formatReferences } from '../format';
+import { countVerses } from '../ranges';
 import type { Resolved } from '../references/resolve';
 import type { BibleVerse } from '../types';
 import type { Bond, Link } from './attribute';
@@ -26,9 +27,6 @@ const ECHO: Record<Bond, { pairs: number; share: number }> = {
   paragraph: { pairs: 3, share: 0.6 },
 };
 
-const sizeOf = (references: readonly PassageRef[]) =>
-  references.reduce((sum, ref) => sum + ref.verseEnd - ref.verseStart + 1, 0);
-
 /** A psalm's title is printed with its first verse, and is read out with it. */
 async function loadWithTitle(references: readonly PassageRef[]): Promise<BibleVerse[]> {
   const verses = await loadPassage(references);
@@ -47,7 +45,7 @@ export function createJudge() {
     let closestRank = -Infinity;
     for (const { citation, bond } of links) {
       for (const written of citation.readings) {
-        const reading = sizeOf(written.references) > MAX_VERSES ? TOO_WIDE : written;
+        const reading = countVerses(written.references) > MAX_VERSES ? TOO_WIDE : written;
         const key = formatReferences(reading.references);
         const verses = passages.get(key) ?? (await loadWithTitle(reading.references));
         passages.set(key, verses);

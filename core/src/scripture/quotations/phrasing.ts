@@ -3,7 +3,7 @@ import { VERSION } from '../plainText';
 /** The turns of phrase that tie a quotation to a citation. Each is tested on the text between them. */
 
 const SPEAKER = String.raw`(?:it|which|we|you|Jesus(?: Christ)?|Christ|God|(?:St\.? |the apostle )?(?:Paul|Peter|John|James)|David|Moses|Solomon|Isaiah|Jeremiah|Scripture|(?:the|our) (?:Lord(?: Jesus)?|Saviou?r|Bible|Word|text|verse|apostle|prophet|psalmist|writer|(?:Holy )?Spirit))`;
-const SAYS = String.raw`(?:says?|saith|said|reads?|writes|wrote|is written|are told|tells|told|declares?|declared|states|asks|adds|promises|promised|warns|commands|teaches|reminds|assures|answers|proclaims|records|continues|begins|opens|ends|concludes|cries|prays|puts it|goes on)`;
+const SAYS = String.raw`(?:says?|saith|said|reads?|writes|wrote|is written|are told|tells|told|declares?|declared|states|asks|adds|promises|promised|warns|commands|teaches|reminds|assures|answers|proclaims|records|continues|begins|opens|ends|concludes|cries|prays|exclaims|exhorts|urges|affirms|testifies|puts it|goes on|(?:is|makes(?: it)?) (?:clear|plain))`;
 const MANNER = String.raw`(?: (?:us|you|them|to (?:us|say)|this(?: way)?|like this|these words|with|so|it|that|\w+ly|again|best|well)){0,3}`;
 const LABEL = String.raw`(?:[ ,(]*${VERSION})?`;
 const CLOSING = String.raw`^[\s"”“'’».,;:!?…]*`;
@@ -20,15 +20,26 @@ export const ENDS_CITATION = pattern(
 );
 /** “…,” says Paul in Romans 8:28 */
 export const CREDIT_AFTER = pattern(
-  String.raw`^[ "”'’»,-]*(?:as |so )?(?:${SPEAKER} ${SAYS}${MANNER} (?:in|at)|${SAYS}(?: ${SPEAKER} in)?|according to) +$|${CLOSING}(?:(?:he|${SPEAKER}) ${SAYS}${MANNER}|${SAYS} ${SPEAKER})[ .]*\($`,
+  String.raw`^[ "”'’»,-]*(?:as |so )?(?:${SPEAKER} ${SAYS}${MANNER} (?:in|at)|(?!read )${SAYS}(?: ${SPEAKER} in)?|according to) +$|${CLOSING}(?:(?:he|${SPEAKER}) ${SAYS}${MANNER}|${SAYS} ${SPEAKER})[ .]*\($`,
+);
+/** “….” Those words come from Romans 8:28. It counts when `ENDS_CITATION` follows. */
+export const NAMES_SOURCE = pattern(
+  String.raw`${CLOSING}(?:that|this|these|those)(?: (?:verse|words|promise|text))?(?:['’]s| is| are| comes?)(?: found| written)?(?: in| from)? +$`,
 );
 /** “…,” Romans 8:28 tells us. Tested on what follows the citation. */
 export const SAYS_NEXT = pattern(String.raw`^ +${SAYS}(?: us)?(?:\.|, *["“])`);
 
 /** John 3:16 says, “…”; In John 3:16 we read: “…” */
 export const CREDIT_BEFORE = pattern(
-  String.raw`^\.?${LABEL}[ ,)\]]*(?:(?:(?:where|when|and|as) )?${SPEAKER} )?(?:(?:\w+ly|also|himself) )?${SAYS}${MANNER}${OPENING}`,
+  String.raw`^\.?${LABEL}[ ,)\]]*(?:(?:(?:where|when|and|as|because|for) )?${SPEAKER} )?(?:(?:\w+ly|also|himself) )?${SAYS}${MANNER}${OPENING}`,
 );
+/** What does John 3:16 say? “…” */
+export const ASKS_FOR_WORDING = pattern(String.raw`^ +(?:say|tell us)\?${OPENING}`);
+/** We are told in John 3:16 that “…”. Tested on the text before the citation. */
+export const SAYS_IN = pattern(String.raw`\b${SPEAKER} ${SAYS}${MANNER} in +$`);
+/** A hymn based on Psalm 23 begins, “…”. Tested on the text before the citation. */
+export const COMMENTS_ON =
+  /\b(?:(?:based|comment\w+|writing|sermon|hymn|song|book|notes?) (?:up)?on|objects? to) +$/i;
 /** John 3:16: “…” */
 export const BESIDE_BEFORE = pattern(String.raw`^(?![)\]] +["“'‘])${LABEL}[)\]]?${OPENING}`);
 /** In John 14:6 he tells Thomas, “…”; Romans 8:28 gives us this promise: “…” */

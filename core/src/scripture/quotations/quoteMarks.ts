@@ -30,11 +30,19 @@ const mayBePossessive = (text: string, at: number) =>
   /^(?:.[sx]|ce).(?: [a-zA-Z]|[,;:.])/.test(text.slice(at - 2, at + 3));
 const isMidSentence = (text: string, at: number) => /^ [a-z]/.test(text.slice(at + 1, at + 3));
 
+/** The index of the nearest character in `direction` from `index` that is not an emphasis mark. */
+function findNeighbour(source: string, index: number, direction: 1 | -1): number {
+  let neighbour = index + direction;
+  while (source[neighbour] === '*' || source[neighbour] === '_') neighbour += direction;
+  return neighbour;
+}
+
 /**
  * What stands between quotation marks, nested quotations included, in order of their starts.
  * Where the marks do not balance it takes the longer reading, so that no quoted word goes unchecked.
+ * `text` is the `plainText` of `source`.
  */
-export function findQuoted(text: string): TextRange[] {
+export function findQuoted(source: string, text: string): TextRange[] {
   const found: TextRange[] = [];
   let doubles: number[] = [];
   let single: number | undefined;
@@ -82,7 +90,10 @@ export function findQuoted(text: string): TextRange[] {
       if (reopening) reopensAt = at + mark.length + reopening[0].length - 1;
       else endParagraph(at);
     } else if ("'‘’".includes(mark)) {
-      const role = roleOfSingle(mark, before, ahead);
+      // `text` has spaces for emphasis marks, and a single mark's role depends on adjacent spaces.
+      const previous = text[findNeighbour(source, at, -1)] ?? ' ';
+      const nextIndex = findNeighbour(source, at, 1);
+      const role = roleOfSingle(mark, previous, text.slice(nextIndex, nextIndex + 8));
       if (role === 'opens') single = at + 1;
       if (role === 'closes') closeSingle(at);
     } else {

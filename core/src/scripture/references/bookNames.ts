@@ -4,6 +4,22 @@ import { BOOKS, type Book } from '../books';
 
 const ORDINALS = [/^(1|1st|i|first)$/i, /^(2|2n?d|ii|second)$/i, /^(3|3r?d|iii|third)$/i];
 const REMEMBERED_NAMES = 5000;
+/** Names that the parser lacks, each mapped to one that it recognises. */
+const ALIASES = new Map(
+  Object.entries({
+    apoc: 'rev',
+    apocalypse: 'rev',
+    cant: 'song',
+    canticles: 'song',
+    he: 'heb',
+    jno: 'john',
+    math: 'matt',
+    ml: 'mal',
+    provs: 'prov',
+    saml: 'sam',
+    solomon: 'song',
+  }),
+);
 
 let parser: bcv_parser | undefined;
 const families = new Map<string, Book[]>();
@@ -16,23 +32,25 @@ const withoutNumber = (osis: string) => osis.replace(/^\d/, '');
  */
 function askParser(name: string): Book[] {
   parser ??= new bcv_parser(english);
+  const baseIds = new Set<string>();
+  // An ordinal can change the book: "Co" is Colossians, and "1 Co" is 1 Corinthians.
   for (const sample of [`${name} 1:1`, `1 ${name} 1:1`]) {
     parser.parse(sample);
     const whole = parser.osis_and_indices().find(({ indices }) => indices[0] === 0);
     const osis = whole?.osis.split('.')[0];
-    if (osis) return BOOKS.filter((book) => withoutNumber(book.osis) === withoutNumber(osis));
+    if (osis) baseIds.add(withoutNumber(osis));
   }
+  if (baseIds.size > 0) return BOOKS.filter(({ osis }) => baseIds.has(withoutNumber(osis)));
   // The parser knows only the usual places to cut a name short.
   const fullName = (book: Book) => book.name.replace(/^\d /, '').toLowerCase();
-  const begun = name.length > 3 ? BOOKS.filter((book) => fullName(book).startsWith(name)) : [];
-  return /^cant(?:icles)?$/.test(name) ? askParser('song') : begun;
+  return name.length > 3 ? BOOKS.filter((book) => fullName(book).startsWith(name)) : [];
 }
 
 /** Every book that goes by a name: one for "Rom", two for "Kings", four for "Jn". */
 export function booksCalled(name: string): Book[] {
   const key = name.toLowerCase();
   if (families.size > REMEMBERED_NAMES) families.clear();
-  const family = families.get(key) ?? askParser(key);
+  const family = families.get(key) ?? askParser(ALIASES.get(key) ?? key);
   families.set(key, family);
   return family;
 }

@@ -8,7 +8,7 @@ export const COUNTED =
 const EVERYDAY_WORD =
   /^(?:is|am|he|so|ho|la|re|de|na|ma|mi|pm|pa|es|ti|da|ne|act|number|song|son|pro|est|jam|mic|mat|mar|man|pet|kin|king|the|this|jug|dust|prove|lame|lament|revel|math|gala|gene|cant|chronic)$/i;
 const ALSO_A_NAME =
-  /^(?:.{1,4}|joshua|esther|isaiah|jeremiah|ezekiel|daniel|hosea|jonah|micah|malachi|matt?hew|james|titus|numbers?|judges?|roman|hebrew|philip|phillip)$/i;
+  /^(?:.{1,4}|joshua|esther|isaiah|jeremiah|ezekiel|daniel|hosea|jonah|micah|malachi|matt?hew|james|titus|numbers?|judges?|roman|hebrew|philip|phillip|solomon)$/i;
 const SET_APART = /(?:[([;-]|\b(?:see|cf\.?)) *$/i;
 const CUE_BEFORE =
   /\b(?:in|read|reading|from|of|on|at|open|study|studying|(?:turn|turned|turning|me|bibles?|back|come|go|now) to) +$/i;

@@ -1,6 +1,7 @@
 import type { Book } from '../books';
 import type { TextRange } from '../types';
 import { booksCalled, pickBook } from './bookNames';
+import { CHAPTER_WORD, VERSE_WORD } from './numbers';
 
 /** A word that stands where a book's name would: before a number. */
 export interface Mention extends TextRange {
@@ -11,20 +12,25 @@ export interface Mention extends TextRange {
 }
 
 const ORDINAL = String.raw`(?:(1st|2nd|3rd|4th|[23]d(?= )|[1-4])(\.?) {0,2}|(i{1,3}|first|second|third)(?:(\.) ?| {1,2}|(?=cor|th[es]|tim|pet|john|jn|sam|ki|kg|chr)))`;
-const NAME = String.raw`(?:(?:st|saint)\.? )?(songs? of (?:songs?|sol[a-z]*)|s\.? of s(?:ol)?|acts of the apostles|[a-z]{2,16})`;
-const NUMBER_AHEAD = String.raw`(?= {0,3}\d|\b,? {0,3}(?:ch[a-z]{0,6}|v[a-z]{0,5})\.? {0,2}(?:\d|[ivxlc]{1,8}\b)|(?: {1,3}|\b)[ivxlc]{1,8}\b| (?:ch|v)[a-z]{0,6}\.? ?\d)`;
+const SAINT = String.raw`(?:(?:st|saint)\.? |st\.)?`;
+const NAME = String.raw`${SAINT}(songs? of (?:songs?|sol[a-z]*)|s\.? of s(?:ol)?|acts of the apostles|[a-z]{2,16})`;
+/** The author in a full title is not a book of its own. */
+const AUTHOR = String.raw`(?:(?<=revelation) of ${SAINT}john(?: the divine)?|(?<=lamentations) of jeremiah)?`;
+const NUMBER_AHEAD = String.raw`(?= {0,3}\d|\b,? {0,3}(?:ch[a-z]{0,6}|v[a-z]{0,5})[.:]? {0,2}(?:\d|[ivxlc]{1,8}\b)|(?: {1,3}|\b)[ivxlc]{1,8}\b| (?:ch|v)[a-z]{0,6}\.? ?\d)`;
 // Old sermons print "Galatians, vi. 2".
-const OLD_COMMA = String.raw`,(?= [ivxlc]{1,8}\. ?\d)`;
+const OLD_COMMA = String.raw`,(?= [ivxlc]{1,8}[.,] ?\d)`;
 const IN_PROSE = new RegExp(
-  String.raw`\b${ORDINAL}?${NAME}\.?(?:${OLD_COMMA}|${NUMBER_AHEAD})`,
+  String.raw`\b${ORDINAL}?${NAME}${AUTHOR}\.?(?:${OLD_COMMA}|${NUMBER_AHEAD})`,
   'gi',
 );
 const TYPED = new RegExp(
-  String.raw`\b${ORDINAL}?${NAME}\.?(?:${OLD_COMMA}|${NUMBER_AHEAD}|[:,](?= ?\d+\b(?! ?[a-z]{2}))|(?= ?(?:;|$)))`,
+  String.raw`\b${ORDINAL}?${NAME}${AUTHOR}\.?(?:${OLD_COMMA}|${NUMBER_AHEAD}|[:,](?= ?\d+\b(?! ?[a-z]{2}))|(?= ?(?:;|$)))`,
   'gi',
 );
-const NUMBERING_WORD =
-  /^(?:ch(?:ap(?:ter)?|pt?)?s?|v(?:v|ss?|er(?:se)?s?)|[ivxlc]+|ff|and|to|thru|through|end)$/i;
+const NUMBERING_WORD = new RegExp(
+  `^(?:${CHAPTER_WORD}|${VERSE_WORD}|[ivxlc]+|ff|and|to|thru|through|end)$`,
+  'i',
+);
 
 /** The "1" of "Genesis 1:1 John 1:1", "Psalm 1 John 3" or a list's "1. John 3:16" is not 1 John's. */
 function belongsElsewhere(text: string, start: number, dotted: boolean, previous?: Mention) {
@@ -38,7 +44,8 @@ function belongsElsewhere(text: string, start: number, dotted: boolean, previous
 const isBookAfterAll = (written: string, start: number, previous?: Mention) =>
   /^Lv/.test(written) ||
   (start === 0 && /^lv/i.test(written)) ||
-  (/^(?:[12]|ii?) ?ch\.?$/i.test(written) && start - (previous?.end ?? -Infinity) > 1);
+  (/^(?:[12]|1st|2nd|ii?|first|second)\.? ?ch\.?$/i.test(written) &&
+    start - (previous?.end ?? -Infinity) > 1);
 
 export function findMentions(text: string, typed: boolean): Mention[] {
   const mentions: Mention[] = [];

@@ -16,7 +16,11 @@ const VERSION_LABEL = new RegExp(
   'gi',
 );
 const FULL_TITLE = /\b(?:gospel|book|epistle|letter) (?:of|according to|to) (?:the )?|^ ?the /gi;
-const BETWEEN_REFERENCES = /^(?:[\s.,;:!?&+/|()[\]"“”-]|\band\b)*$/i;
+/** "John-3:16", "Psalm #23", "John (3:16)" and "Job: Chapter 3" */
+const PUNCTUATION_AFTER_BOOK = /([a-z]{2}\.?) ?[:#(-] ?(?=\d+\b(?! ?[a-z]{2})|ch[a-z]*\.? ?\d)/gi;
+/** A lectionary's optional verses: "Luke 2:1-14 (15-20)" */
+const OPTIONAL_VERSES = /(\d),? ?[([](\d[\dab, -]*)[)\]],?/g;
+const BETWEEN_REFERENCES = /^(?:[\s.,;:!?&+/|()[\]"“”-]|\b(?:and|also|cf)\b)*$/i;
 
 function readPlaces(book: Book, text: string): Resolved {
   const chapterKnown = book.verseCounts.length === 1;
@@ -42,6 +46,8 @@ export function parseReference(typed: string): ParsedReference {
     .replace(/\s+/g, ' ')
     .replace(VERSION_LABEL, '$1')
     .replace(FULL_TITLE, '')
+    .replace(PUNCTUATION_AFTER_BOOK, '$1 ')
+    .replace(OPTIONAL_VERSES, '$1, $2,')
     .trim();
   const [first, ...others] = findMentions(text, true);
   if (!first || !BETWEEN_REFERENCES.test(text.slice(0, first.start))) {
