@@ -10,7 +10,8 @@ import {
 } from '../services/writing/languageModel';
 import type { AiSettings } from '../services/writing/settings';
 
-const BUSY_STATUSES = [429, 503, 529];
+/** Overload and gateway timeouts, which a later call may not meet. */
+const BUSY_STATUSES = [408, 429, 502, 503, 504, 529];
 
 // The default gives up after 300 quiet seconds, which a call queued on a slow server can pass.
 const dispatcher = new Agent({ headersTimeout: 0, bodyTimeout: 0 });
@@ -117,7 +118,7 @@ async function* readEvents(body: AsyncIterable<Uint8Array>): AsyncGenerator<Mode
   for await (const bytes of body) {
     parser.feed(decoder.decode(bytes, { stream: true }));
     for (const data of pending.splice(0)) {
-      if (data !== '[DONE]') yield* eventsOf(data);
+      if (data !== '' && data !== '[DONE]') yield* eventsOf(data);
     }
   }
 }

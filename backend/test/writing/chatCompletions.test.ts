@@ -131,6 +131,7 @@ test.each([
     { retryAfterMs: expect.closeTo(Date.UTC(2100, 0) - Date.now(), -7) },
   ],
   [503, {}, { fault: 'busy', retryAfterMs: undefined }],
+  [502, {}, { fault: 'busy' }],
   [401, {}, { fault: 'rejected', message: 'The model server answered 401 invalid_api_key.' }],
 ])('status %i with %j', async (status, headers, expected) => {
   const body = JSON.stringify({
@@ -138,6 +139,27 @@ test.each([
   });
   const { url } = await serve((response) => response.writeHead(status, headers).end(body));
   await expect(eventsFrom(url)).rejects.toMatchObject(expected);
+});
+
+test('an empty data line is ignored', async () => {
+  expect(await read(`data:\n\n${choice({ content: 'A' })}`)).toEqual([{ type: 'text', text: 'A' }]);
+});
+
+test('a call that receives only keep-alive comments times out', async () => {
+  const { url } = await serve((response) => {
+    const timer = setInterval(() => response.write(': ping\n\n'), 20);
+    response.on('close', () => clearInterval(timer));
+  });
+  const desk = startWriting({ through: () => adapterFor(url), settings: { timeoutSeconds: 0.2 } });
+  await expect(desk.say()).rejects.toMatchObject({ code: 'timeout' });
+});
+
+test("a provider's 401 fails the request as unavailable and refundable", async () => {
+  const { url } = await serve((response) => response.writeHead(401).end());
+  await expect(startWriting({ through: () => adapterFor(url) }).say()).rejects.toMatchObject({
+    code: 'provider_unavailable',
+    refundable: true,
+  });
 });
 
 test('a connection that closes unanswered is unreachable', async () => {

@@ -42,6 +42,12 @@ const TOKENS = [
   ],
   ['as the subject of a sentence', '{{John 11:35}} is short.', 'John 11:35 is short.'],
   ['for a long reading', '{{Psalm 119}}', 'Psalm 119'],
+  ['in single braces', '{John 11:35}', WEPT],
+  ['with a brace missing', 'Look.\n{{John 11:35}\nHe did.', `Look.\n\n${WEPT}\n\nHe did.`],
+  ['in triple braces', '{{{John 11:35}}}', WEPT],
+  ['that contains words', '{{John 11:35 - Jesus cried}}', WEPT],
+  ['after a verb of speech', 'John writes {{John 11:35}}', `John writes\n\n${WEPT}`],
+  ['for an unknown book', '{{Hezekiah 2:1}}', '[Add a verse: Hezekiah 2:1 is not in the KJV]'],
   ['twice running', '{{John 11:35}} {{John 11:35}}', `${WEPT}\n\n${WEPT}`],
 ];
 
@@ -58,6 +64,7 @@ test.each([
     '“Jesus cried a lot” {{John 11:35}}.',
     '“Jesus cried a lot” (John 11:35).',
   ],
+  ['a misquotation after a token', '{{John 11:35}}: “Jesus cried.”', 'John 11:35: “Jesus cried.”'],
 ])('%s is left as written, for the verify marker', async (_, written, expected) => {
   const text = await createQuoter().expand(written);
   expect(text).toBe(expected);
@@ -115,8 +122,20 @@ test.each([
   ['a code fence', '```json\n{"answer": "Yes."}\n```'],
   ['a greeting', 'Here you are: {"answer": "Yes."} I hope it helps.'],
   ['thinking', '<think>Perhaps {"answer": "No."}</think>\n{"answer": "Yes."}'],
+  ['a thinking tag', '<thinking>Perhaps {"answer": "No."}</thinking>{"answer": "Yes."}'],
+  ['a remark with braces', 'On {{John 11:35}}: {"answer": "Yes."} I omitted {{John 3:16}}.'],
 ])('%s round the JSON is dropped', async (_, reply) => {
   expect(await answerFrom([...reply])).toMatchObject({ answer: 'Yes.', streamed: 'Yes.' });
+});
+
+test('reasoning without an opening tag is dropped', async () => {
+  const { answer } = await answerFrom([...'Perhaps {"answer": "No."}</think>{"answer": "Yes."}']);
+  expect(answer).toBe('Yes.');
+});
+
+test('a line break that is escaped twice becomes a line break', async () => {
+  const { answer } = await answerFrom([String.raw`{"answer": "One.\\n\\nTwo."}`]);
+  expect(answer).toBe('One.\n\nTwo.');
 });
 
 test('JSON that stops short is never completed', async () => {

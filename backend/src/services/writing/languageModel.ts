@@ -25,7 +25,7 @@ export interface LanguageModel {
 }
 
 /**
- * - `busy`: the provider asks for fewer calls (429, 503).
+ * - `busy`: the provider or its gateway is overloaded (such as 429, 502 or 503).
  * - `rejected`: it will not take this call (a wrong key or model name, a server fault).
  * - `unreachable`: nothing answered.
  * - `broken`: the reply failed part of the way through.

@@ -13,6 +13,10 @@ const isOfSaneSize = (text: string) => countCharacters(text) <= LIMITS.body / 2;
 export const line = (limit = 400) =>
   z.string().overwrite((text) => shorten(cleanText(text).replace(/[*{}]|^\s*#+/g, ''), limit));
 
+/** Without schema enforcement, models send null for an empty list and a bare value for a list of one. */
+export const coerceToList = <List extends z.ZodType>(list: List) =>
+  z.preprocess((value) => [value ?? []].flat(), list);
+
 export const filledLine = () => line().refine(hasWords, 'Must not be empty.');
 
 export const titleLine = line(LIMITS.title).overwrite((text) =>
@@ -53,7 +57,7 @@ export function sectionReply(
     .array(z.string())
     .refine((list) => countWords(bodyOf(list)) >= fewestWords, 'Write the section out in full.')
     .refine((list) => isOfSaneSize(bodyOf(list)), 'Is far too long.');
-  return z.object({ paragraphs: paragraphs.meta(count), outline: outlineEntries });
+  return z.object({ paragraphs: coerceToList(paragraphs.meta(count)), outline: outlineEntries });
 }
 
 export const OUTLINE_WORDS = 150;

@@ -3,11 +3,30 @@ import { JSONParser } from '@streamparser/json';
 /** The strings of a reply so far, by path, such as `answer` or `sections.2.heading`. */
 export type ReplySoFar = ReadonlyMap<string, string>;
 
-/** Where the JSON starts, past any thinking, code fence or greeting; -1 until it does. */
-function startOfJson(reply: string): number {
-  if (!reply.trimStart().startsWith('<think>')) return reply.indexOf('{');
-  const thought = reply.indexOf('</think>');
-  return thought === -1 ? -1 : reply.indexOf('{', thought);
+const REASONING_START = /^\s*<think(?:ing)?>/;
+/** A chat template may supply the opening tag itself, so a reply can contain only this one. */
+const REASONING_END = /<\/think(?:ing)?>/;
+/** Requires a key, because a model's remarks may contain a {{reference token}}. */
+const OBJECT_START = /(?<!\{)\{\s*"/;
+
+/** The reply from the start of its JSON object, after any reasoning, code fence or greeting. */
+function skipPreamble(reply: string): string {
+  const reasoningEnd = reply.search(REASONING_END);
+  if (reasoningEnd === -1 && REASONING_START.test(reply)) return '';
+  const content = reply.slice(Math.max(0, reasoningEnd));
+  const objectStart = content.search(OBJECT_START);
+  return objectStart === -1 ? '' : content.slice(objectStart);
+}
+
+/** The JSON value at the start of `text`, or undefined if it is invalid or incomplete. */
+function parseLeadingValue(text: string): unknown {
+  let result: unknown;
+  const parser = new JSONParser({ paths: ['$'] });
+  parser.onValue = ({ value }) => (result = value);
+  // Text after the value, such as a closing code fence, is also reported as an error.
+  parser.onError = () => undefined;
+  parser.write(text);
+  return result;
 }
 
 /** Reads a JSON reply as it arrives. What it shows early is a preview; only `parse` is trusted. */
@@ -15,7 +34,7 @@ export function createReplyReader() {
   const soFar = new Map<string, string>();
   const parser = new JSONParser({ emitPartialTokens: true, emitPartialValues: true });
   let reply = '';
-  let start = -1;
+  let hasStarted = false;
   let readable = true;
 
   parser.onError = () => (readable = false);
@@ -26,21 +45,14 @@ export function createReplyReader() {
 
   return {
     add(text: string): ReplySoFar {
-      const read = reply.length;
       reply += text;
-      if (start !== -1) {
-        if (readable) parser.write(text);
-      } else if ((start = startOfJson(reply)) !== -1) parser.write(text.slice(start - read));
+      const json = hasStarted ? text : skipPreamble(reply);
+      hasStarted ||= json !== '';
+      if (json && readable) parser.write(json);
       return soFar;
     },
 
     /** The whole reply, or undefined if it is not JSON. Nothing is ever repaired. */
-    parse(): unknown {
-      try {
-        return JSON.parse(reply.slice(start, reply.lastIndexOf('}') + 1));
-      } catch {
-        return undefined;
-      }
-    },
+    parse: () => parseLeadingValue(skipPreamble(reply)),
   };
 }

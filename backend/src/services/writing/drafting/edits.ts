@@ -3,7 +3,7 @@ import { formatReferences } from '@tertius/core/scripture';
 import { countWords } from '@tertius/core/text';
 import { nanoid } from 'nanoid';
 import { z } from 'zod';
-import { line, prose, titleLine, titleOutline } from '../replies';
+import { coerceToList, line, prose, titleLine, titleOutline } from '../replies';
 import { resolve } from '../scripture/grounding';
 import { MAX_SECTION_WORDS, MIN_SECTION_WORDS, usualWords } from './budgets';
 import {
@@ -25,22 +25,29 @@ const writeReply = z.object({
   direction: line().catch(''),
   size: z.enum(['same', 'shorter', 'longer']).catch('same'),
   ...sketchReply.shape,
+  // A rewrite needs none of these, so models often omit them.
+  kind: sketchReply.shape.kind.catch('point'),
+  heading: sketchReply.shape.heading.catch(''),
+  claim: line().catch(''),
 });
 
 export const editsReply = z.object({
-  intent: z.enum(['answer', 'change']),
+  intent: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['answer', 'change'])),
   reply: prose,
   title: titleLine.nullable().catch(null),
   bigIdea: line().nullable().catch(null),
-  texts: z.array(line()).catch([]),
-  minutes: z
+  texts: coerceToList(z.array(line())).catch([]),
+  minutes: z.coerce
     .number()
     .nullable()
     .default(null)
     .overwrite((minutes) => minutes || null),
-  remove: z.array(key).default([]),
-  write: z.array(writeReply).default([]),
-  order: z.array(key).default([]),
+  remove: coerceToList(z.array(key)).default([]),
+  write: coerceToList(z.array(writeReply)).default([]),
+  order: coerceToList(z.array(key)).default([]),
 });
 export type Edits = z.infer<typeof editsReply>;
 type Write = z.infer<typeof writeReply>;

@@ -7,7 +7,7 @@ import type { ReplySoFar } from '../calls/replyReader';
 import type { Job } from '../job';
 import { conversationBlock, requestBlocks, sermonBriefing } from '../prompting/material';
 import { template } from '../prompting/templates';
-import { filledLine, filledTitle, line, titleOutline } from '../replies';
+import { coerceToList, filledLine, filledTitle, line, titleOutline } from '../replies';
 import { resolve, startingPassages, suggestionsBlock } from '../scripture/grounding';
 import type { SermonInput } from '../types';
 import { divideWords, fewestSections, usualSections, WEIGHTS, wordsFor } from './budgets';
@@ -42,7 +42,7 @@ function planReply(minutes: number, fewest: number, most: number) {
   return z.object({
     bigIdea: filledLine(),
     title: filledTitle,
-    texts: z.array(line()).meta({ maxItems: MAX_REFERENCES }),
+    texts: coerceToList(z.array(line()).meta({ maxItems: MAX_REFERENCES })).catch([]),
     sections: z
       .array(sketchReply.refine(({ heading }) => heading, 'Give each section a heading.'))
       .min(fewestSections(wordsFor(minutes)))

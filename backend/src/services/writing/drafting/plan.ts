@@ -5,7 +5,7 @@ import { countWords } from '@tertius/core/text';
 import { z } from 'zod';
 import type { Block } from '../prompting/blocks';
 import type { KeyedSection } from '../prompting/material';
-import { headingLine, line } from '../replies';
+import { coerceToList, headingLine, line } from '../replies';
 import { resolve } from '../scripture/grounding';
 import { sum } from './budgets';
 
@@ -19,11 +19,12 @@ export const sketchReply = z.object({
     .pipe(z.enum(SECTION_KINDS).exclude(['title'])),
   heading: headingLine,
   claim: line(),
-  verses: z
-    .array(line())
-    .overwrite((typed) => resolve(typed).slice(0, MAX_REFERENCES).map(formatReference))
-    .meta({ maxItems: MAX_REFERENCES })
-    .catch([]),
+  verses: coerceToList(
+    z
+      .array(line())
+      .overwrite((typed) => resolve(typed).slice(0, MAX_REFERENCES).map(formatReference))
+      .meta({ maxItems: MAX_REFERENCES }),
+  ).catch([]),
   image: line().catch(''),
   handover: line().catch(''),
 });

@@ -18,6 +18,9 @@ const SAME_MATTER: Omit<Work, 'words'> = {
   direction: '',
 };
 
+/** A section within this fraction of its new budget is not rewritten for length alone. */
+const RESIZE_TOLERANCE = 0.04;
+
 function allowedLength(minutes: number): number {
   const stepped = Math.round(minutes / LIMITS.stepMinutes) * LIMITS.stepMinutes;
   return Math.min(LIMITS.maxMinutes, Math.max(LIMITS.minMinutes, stepped));
@@ -37,7 +40,10 @@ export function resize(plan: Plan, minutes: number): Plan {
   const budgets = divideWords(goal - fixedWords, sizes, Math.max(MAX_SECTION_WORDS, ...sizes));
   const sections = plan.sections.map((section) => {
     const words = budgets[open.indexOf(section)];
-    return words ? { ...section, work: { ...(section.work ?? SAME_MATTER), words } } : section;
+    if (!words) return section;
+    const fitsBudget = Math.abs(countWords(section.body) - words) <= words * RESIZE_TOLERANCE;
+    if (fitsBudget && !section.work) return section;
+    return { ...section, work: { ...(section.work ?? SAME_MATTER), words } };
   });
   return { ...plan, targetLengthMin, sections };
 }

@@ -9,6 +9,7 @@ import { referencesIn, resolve, versesBlock } from '../scripture/grounding';
 import type { Checkpoint } from './checkpoint';
 import { wordsToAskFor } from './fit';
 import { planBlock, type Plan, type PlannedSection, type Work } from './plan';
+import { stripHeadings } from './stripHeadings';
 
 const PARAGRAPH_WORDS = 70;
 /** A reply with less of its budget than this is a stub, not a short section. */
@@ -63,6 +64,7 @@ export async function writeSection(
     work: guidance(current, work, earlier !== undefined),
     words,
     paragraphs,
+    paragraphWords: Math.round(words / paragraphs),
   });
   const isFinished = (other: PlannedSection) =>
     other.kind !== 'title' &&
@@ -88,9 +90,11 @@ export async function writeSection(
       minItems: paragraphs,
       maxItems: paragraphs * 2,
     }),
-    preview: (soFar) => preview?.(bodySoFar(soFar)),
+    preview: (soFar) => preview?.(stripHeadings(bodySoFar(soFar), heading, current)),
     async accept(reply) {
-      const body = await job.quoter.expand(bodyOf(reply.paragraphs));
+      const body = await job.quoter.expand(
+        stripHeadings(bodyOf(reply.paragraphs), heading, current),
+      );
       const nearer =
         earlier && missOf(earlier.body) < missOf(body)
           ? earlier
