@@ -1,3 +1,4 @@
+import { fingerprint } from '@tertius/core/text';
 import { afterAll, expect, test } from 'vitest';
 import { fetchSermon, seedSermon } from '../../test/support/sermons';
 import { changeSermon } from '../src/services/library/changeSermon';
@@ -73,6 +74,30 @@ test('PATCH cleans the text, protects the section, and keeps an older edit in hi
   expect(await patch('From last year.', '2020-01-01T00:00:00+02:00')).toMatchObject(cleaned);
   const { versions } = (await call('GET', '/sections/a/versions')).body;
   expect(versions.map(({ body }) => body)).toEqual(['From last year.', 'Text a.']);
+});
+
+test('a starting passage may carry a remark', async () => {
+  const { call } = await server.signUp();
+  const sourceText = 'Luke 15:11-32, the prodigal son';
+  const { body } = await call('POST', '/sermons', { ...BRIEF, sourceText });
+  expect(body).toMatchObject({ sourceText, passages: 'Luke 15:11-32' });
+});
+
+const TYPED_TEXT = 'We remember Ruth, who taught here for thirty years.';
+
+test.each([
+  ['an edit without a base', {}, true],
+  ['an accepted proposal', { source: 'proposal', base: fingerprint(TYPED_TEXT) }, true],
+  ['continued typing', { base: fingerprint(TYPED_TEXT) }, false],
+])('history after one word is replaced by %s', async (_, fields, expectsVersion) => {
+  const { call } = await withSermon();
+  const replacement = { ...edit('second', 'a', TYPED_TEXT.replace('Ruth', 'Mary')), ...fields };
+  await call('POST', '/sync', {
+    cursor: null,
+    changes: [{ ...edit('first', 'a', TYPED_TEXT), at: replacement.at }, replacement],
+  });
+  const { versions } = (await call('GET', '/sections/a/versions')).body;
+  expect(versions.some(({ body }) => body === TYPED_TEXT)).toBe(expectsVersion);
 });
 
 test('an edit dated in the future does not beat later ones', async () => {

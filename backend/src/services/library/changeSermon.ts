@@ -12,7 +12,10 @@ export async function changeSermon(write: LibraryWrite, change: SermonChange): P
     return { doc: null, outcome: 'deleted' };
 
   const merge = applyChange(before, change, { userId: write.userId, now: write.now.toISOString() });
-  if (merge.doc) await replaceSermon(write, before, merge.doc);
+  // Without `base`, the author may never have seen the text that the change replaces.
+  const coalesceTyping =
+    change.type === 'section.write' && change.source === 'hand' && change.base !== undefined;
+  if (merge.doc) await replaceSermon(write, before, merge.doc, { coalesceTyping });
   if (merge.loser) await keepVersion(write, merge.loser);
   return merge;
 }

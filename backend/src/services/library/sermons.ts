@@ -1,5 +1,5 @@
 import type { Brief, Sermon, SermonDoc } from '@tertius/core/schemas';
-import { formatReferences, parseReference } from '@tertius/core/scripture';
+import { formatReferences, readStartingPassage } from '@tertius/core/scripture';
 import { liveDoc } from '@tertius/core/sermon';
 import { nanoid } from 'nanoid';
 import { listSermons, readSermon } from '../../models/sermons';
@@ -23,7 +23,7 @@ export async function getSermon(deps: Deps, userId: string, id: string): Promise
 
 function passagesOf(brief: Brief): string | null {
   if (brief.sourceType !== 'passage') return null;
-  const reading = parseReference(brief.sourceText);
+  const reading = readStartingPassage(brief.sourceText);
   if (!reading.ok) throw new AppError(400, 'invalid_reference', reading.message);
   return formatReferences(reading.references);
 }

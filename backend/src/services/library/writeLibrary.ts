@@ -22,18 +22,22 @@ export function writeLibrary<Result>(
   });
 }
 
-/** Saves a sermon's new state, and sends each body that it replaces to history. */
+/**
+ * Saves a sermon's new state, and sends each body that it replaces to history. With
+ * `coalesceTyping`, a body that the new one merely continues gets no version.
+ */
 export async function replaceSermon(
   write: LibraryWrite,
   before: SermonDoc | null,
   after: SermonDoc,
+  { coalesceTyping = false } = {},
 ): Promise<void> {
   if (after === before) return;
   await saveSermon(write, before, after);
   for (const old of before?.sections ?? []) {
     const next = after.sections.find(({ id }) => id === old.id);
-    if (next && next.body !== old.body && !continuesTyping(old, next))
-      await keepVersion(write, old);
+    if (!next || next.body === old.body) continue;
+    if (!(coalesceTyping && continuesTyping(old, next))) await keepVersion(write, old);
   }
 }
 
