@@ -10,6 +10,8 @@ const SECTION_SIZE = 2_800;
 /** Leaves room within a body's limit for one more paragraph, and for joining to a neighbour. */
 const LONGEST_UNDER_HEADING = LIMITS.body / 2;
 
+const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX', 'X'];
+
 const NAMED_KINDS: [RegExp, SectionKind][] = [
   [/^(?:\w{1,4}[.)] )?intro(?:duction)?\b/i, 'introduction'],
   [/^(?:\w{1,4}[.)] )?illustration\b/i, 'illustration'],
@@ -61,27 +63,45 @@ function gather(groups: Part[][], count: number): Part[][] {
   return gathered.map((each) => each.flat()).filter((group) => group.length > 0);
 }
 
+/** Paragraphs that open with "I.", "II." and so on, in order: the divisions of a classic sermon. */
+function findDivisions(parts: Part[]): Set<Part> {
+  const divisions = new Set<Part>();
+  for (const part of parts) {
+    const numeral = ROMAN_NUMERALS[divisions.size];
+    if (numeral && part.text.startsWith(`${numeral}. `)) divisions.add(part);
+  }
+  return divisions.size > 1 ? divisions : new Set();
+}
+
+function splitBySize(parts: Part[]): Part[][] {
+  const count = Math.min(MOST_SECTIONS, Math.ceil(sizeOf(parts) / SECTION_SIZE));
+  return gather(
+    parts.map((part) => [part]),
+    count,
+  );
+}
+
 function kindAt(index: number, count: number): SectionKind {
   if (index === 0) return 'introduction';
   return index === count - 1 && count > 2 ? 'conclusion' : 'point';
 }
 
-/** Splits a manuscript at its headings, or else between its paragraphs. */
+/** Splits a manuscript at its headings, else at its divisions, else between its paragraphs. */
 export function toSections(parts: Part[]): ImportedSection[] {
   const headings = headingsOf(parts);
-  const bySize = Math.min(MOST_SECTIONS, Math.ceil(sizeOf(parts) / SECTION_SIZE));
-  const paragraphs = parts.map((part) => [part]);
+  const boundaries = headings.size > 0 ? headings : findDivisions(parts);
   const groups =
-    headings.size > 0
-      ? gather(splitBefore(parts, headings), MOST_SECTIONS)
-      : gather(paragraphs, bySize);
+    boundaries.size > 0
+      ? gather(splitBefore(parts, boundaries), MOST_SECTIONS)
+      : splitBySize(parts);
 
   return groups.map((group, index) => {
     const [first] = group;
     const heading = first && headings.has(first) ? first.text : '';
+    const isDivision = first && !heading && boundaries.has(first);
     const body = group.slice(heading ? 1 : 0).map(({ source }) => source);
     return {
-      kind: namedKind(heading) ?? kindAt(index, groups.length),
+      kind: isDivision ? 'point' : (namedKind(heading) ?? kindAt(index, groups.length)),
       heading,
       body: body.join('').trim(),
     };

@@ -145,3 +145,23 @@ test.each([
 ])('too much or too little text is refused with the cause (%#)', (text, cause) => {
   expect(() => readText(text)).toThrow(cause);
 });
+
+describe('Roman numerals in a text without headings', () => {
+  const importBodies = (paragraphs) =>
+    imported(paragraphs.join('\n\n'), 'Home').sections.map(({ body }) => body);
+
+  test('start a point each, the last included', () => {
+    const { sections } = imported(`${PARAGRAPH}\n\nI. ${PARAGRAPH}\n\nII. ${PARAGRAPH}`, 'Home');
+    expect(sections.map(({ kind }) => kind)).toEqual(['title', 'introduction', 'point', 'point']);
+  });
+
+  test('stay in the text of their sections', () => {
+    const paragraphs = [PARAGRAPH, `I. 1. ${PARAGRAPH}`, `II. 1. ${PARAGRAPH}`];
+    expect(importBodies(paragraphs)).toEqual(['Home', ...paragraphs]);
+  });
+
+  test('are ignored when out of sequence', () => {
+    const paragraphs = [PARAGRAPH, `V. Havner wrote: ${PARAGRAPH}`, `I. Watts sang: ${PARAGRAPH}`];
+    expect(importBodies(paragraphs)).toEqual(['Home', paragraphs.join('\n\n')]);
+  });
+});
