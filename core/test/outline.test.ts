@@ -76,6 +76,23 @@ describe('a section written by hand', () => {
     ]);
   });
 
+  test('has a long sentence truncated between words', () => {
+    const [point] = entryOf(written('condemnation, '.repeat(20))).points;
+    expect(point.text).toBe(`${'condemnation, '.repeat(10)}condemnation…`);
+  });
+
+  test('is numbered among the sections of its kind if it has no heading', () => {
+    const unnamed = { heading: '', outline: null };
+    const doc = change(null, sampleSermon({ title: 'Home', sections: Array(5).fill(unnamed) }));
+    expect(outlineOf(doc).map(({ heading }) => heading)).toEqual([
+      'Home',
+      'Introduction',
+      'Point 1',
+      'Point 2',
+      'Conclusion',
+    ]);
+  });
+
   test('has one to four points however many paragraphs it has', () => {
     for (let count = 1; count <= 60; count++) {
       const body = Array.from({ length: count }, (_, index) => `Paragraph ${index}.`).join('\n\n');

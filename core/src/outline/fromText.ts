@@ -18,6 +18,14 @@ function paragraphsOf(body: string): string[][] {
   });
 }
 
+/** Truncates to `maxLength` between words, so that no half word is read out. */
+function truncateAtWord(sentence: string, maxLength: number): string {
+  if (sentence.length <= maxLength) return sentence;
+  const end = sentence.lastIndexOf(' ', maxLength - 1);
+  if (end < 0) return shorten(sentence, maxLength);
+  return `${sentence.slice(0, end).replace(/[,;:]$/, '')}…`;
+}
+
 /**
  * An outline in the section's own words, for when the assistant has made none: how each of a few
  * evenly spread paragraphs opens, with how it closes as the note.
@@ -28,7 +36,9 @@ export function outlineFromText(body: string): OutlineContent {
   const chosen = paragraphs.filter((_, index) => index % step < 1);
   return {
     heading: '',
-    keyPoints: chosen.map(([opening = '']) => shorten(opening, LONGEST_POINT)),
-    speakerNotes: chosen.map(([, ...rest]) => shorten(rest.at(-1) ?? '', LONGEST_NOTE)).join('\n'),
+    keyPoints: chosen.map(([opening = '']) => truncateAtWord(opening, LONGEST_POINT)),
+    speakerNotes: chosen
+      .map(([, ...rest]) => truncateAtWord(rest.at(-1) ?? '', LONGEST_NOTE))
+      .join('\n'),
   };
 }

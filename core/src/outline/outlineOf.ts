@@ -2,6 +2,7 @@ import type { OutlineContent, Section, Sermon, SermonDoc } from '../schemas';
 import { liveSections } from '../sermon';
 import { fingerprint } from '../text';
 import { outlineFromText } from './fromText';
+import { getKindOrdinal } from './getKindOrdinal';
 
 export interface OutlineEntry {
   section: Section;
@@ -42,14 +43,21 @@ function derive(section: Section, { passages, sourceText }: Sermon): OutlineCont
     : outlineFromText(section.body);
 }
 
-function headingOf({ kind, heading }: Section, content: OutlineContent, sermon: Sermon) {
-  if (kind === 'title') return sermon.title;
-  return heading.trim() || content.heading.trim() || kind.charAt(0).toUpperCase() + kind.slice(1);
+function getStoredHeading({ kind, heading }: Section, content: OutlineContent, sermon: Sermon) {
+  return kind === 'title' ? sermon.title : heading.trim() || content.heading.trim();
+}
+
+/** "Introduction", or "Point 2" where the sermon has several sections of the kind. */
+function getDefaultHeading(section: Section, sections: Section[]) {
+  const name = section.kind.charAt(0).toUpperCase() + section.kind.slice(1);
+  const ordinal = getKindOrdinal(section, sections);
+  return ordinal === null ? name : `${name} ${ordinal}`;
 }
 
 /** One entry for every live section, in the sections' order. */
 export function outlineOf(doc: SermonDoc): OutlineEntry[] {
-  return liveSections(doc).map((section) => {
+  const sections = liveSections(doc);
+  return sections.map((section) => {
     const item = doc.outline.find(({ sectionId }) => sectionId === section.id);
     // Notes written before the section had any text are stored without points.
     const derived = !item || item.keyPoints.length === 0;
@@ -57,7 +65,8 @@ export function outlineOf(doc: SermonDoc): OutlineEntry[] {
     const content = { heading, keyPoints, speakerNotes: item?.speakerNotes ?? speakerNotes };
     return {
       section,
-      heading: headingOf(section, content, doc.sermon),
+      heading:
+        getStoredHeading(section, content, doc.sermon) || getDefaultHeading(section, sections),
       ...pairNotes(content),
       keptNotes: item?.keptNotes ?? '',
       stale: !derived && item.base !== fingerprint(section.body),
