@@ -116,6 +116,11 @@ describe('export', () => {
     expect(await sharedFile().text()).toContain('He gave.');
   });
 
+  test('the sheet warns when typed text could not be saved', async () => {
+    await openExport({ typing: 'grace '.repeat(17_000) });
+    expect(screen.getByText(/won’t be in the export/)).toBeOnTheScreen();
+  });
+
   test('an empty sermon has nothing to export', async () => {
     const app = await openExport({ sections: [TITLE] });
     await press('PDF');

@@ -60,7 +60,7 @@ test('a proposal outlasts its sheet, and Accept asks again if the section has ch
   await press('Close', 'More for Point 1', 'Close');
   await field('Point 2 text').click();
   await field('Point 2 text').fill('Newer thoughts.');
-  await press('Revise with AI: Point 2', 'Accept');
+  await press('Review the proposal: Point 2', 'Accept');
   await expect(page.getByRole('alertdialog')).toContainText('This section has changed');
   await press('Cancel');
   await expect(page.getByRole('dialog')).toContainText('Newer thoughts.');

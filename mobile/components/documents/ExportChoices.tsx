@@ -13,6 +13,7 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, OptionRow, Problem, Segments } from '@/components/ui';
 import { useExport } from '@/hooks/documents/useExport';
+import { overallSaveState, useUnsaved } from '@/stores/unsaved';
 
 const ICONS = { pdf: FileText, docx: FilePen, txt: Type, clipboard: Copy, share: Share };
 
@@ -27,6 +28,7 @@ export function ExportChoices({ sermonId, active, onDone }: ExportChoicesProps) 
   const { t } = useTranslation('documents');
   const [content, setContent] = useState<ExportContent>('full');
   const { run, running, failure, online } = useExport(sermonId, onDone);
+  const saveState = useUnsaved(overallSaveState);
 
   function choose(choice: ExportFormat) {
     if (active) void run(choice, content);
@@ -42,6 +44,7 @@ export function ExportChoices({ sermonId, active, onDone }: ExportChoicesProps) 
 
   return (
     <>
+      {saveState === 'failed' && <Problem message={t('export.unsaved')} />}
       <Segments
         label={t('export.include')}
         options={EXPORT_CONTENTS.map((value) => ({ value, label: t(`export.content.${value}`) }))}

@@ -1,3 +1,4 @@
+import { textOf } from '@tertius/core/prose';
 import { compareTexts, type ComparedRow, type Stretch } from '@tertius/core/revision';
 import { countWords } from '@tertius/core/text';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
@@ -49,11 +50,19 @@ function Marked({ stretches, mark }: { stretches: Stretch[]; mark: string }) {
   );
 }
 
-/** Unchanged paragraphs start folded but for the last, which leads into the next change. */
+/** Longer context would push the change that follows it off a phone's screen. */
+const MAX_CONTEXT_LENGTH = 160;
+
+/** Unchanged paragraphs start folded, except a short last one, which gives the next change context. */
+function countFoldedRows(rows: ComparedRow[]) {
+  const context = textOf(rows.at(-1)?.before ?? []);
+  return context.length <= MAX_CONTEXT_LENGTH ? rows.length - 1 : rows.length;
+}
+
 function Paragraphs({ rows, changed }: { rows: ComparedRow[]; changed: boolean }) {
   const { t } = useTranslation('editor');
   const [unfolded, setUnfolded] = useState(false);
-  const folded = changed || unfolded ? 0 : rows.length - 1;
+  const folded = changed || unfolded ? 0 : countFoldedRows(rows);
   return (
     <>
       {folded > 0 && (

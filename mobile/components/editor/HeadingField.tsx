@@ -24,7 +24,7 @@ export function HeadingField({ section, label }: { section: Section; label: stri
         value={field.text}
         {...oneLine(field.change)}
         onBlur={field.save}
-        className="-my-2.5 py-2.5 text-lg font-bold leading-6"
+        className={`-my-2.5 py-2.5 text-lg leading-6 ${field.text ? 'font-bold' : 'font-normal'}`}
       />
       <SaveProblem field={field} />
     </>

@@ -4,6 +4,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
+import { MAX_FONT_SCALE } from './fontScale';
 
 interface LengthBadgeProps {
   words: number;
@@ -26,10 +27,18 @@ export function LengthBadge({ words, target, onPress }: LengthBadgeProps) {
     >
       <Icon as={off ? ClockAlert : Clock} size={18} color={off ? 'warning' : 'body'} />
       <View>
-        <Text className={`text-sm font-semibold ${off ? 'text-warning' : 'text-ink'}`}>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className={`text-sm font-semibold ${off ? 'text-warning' : 'text-ink'}`}
+        >
           {lines[0]}
         </Text>
-        <Text className={`text-xs ${off ? 'text-warning' : 'text-body'}`}>{lines[1]}</Text>
+        <Text
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          className={`text-xs ${off ? 'text-warning' : 'text-body'}`}
+        >
+          {lines[1]}
+        </Text>
       </View>
     </Tappable>
   );

@@ -1,7 +1,8 @@
-import type { Sermon } from '@tertius/core/schemas';
+import { OCCASIONS, type Sermon } from '@tertius/core/schemas';
 import { WORDS_PER_MINUTE } from '@tertius/core/sermon';
 import { useTranslation } from 'react-i18next';
-import { LengthSlider, Sheet, Text } from '@/components/ui';
+import { View } from 'react-native';
+import { LengthSlider, Pill, Sheet, Text } from '@/components/ui';
 import { useEdit } from '@/hooks/editor/useEdit';
 
 interface LengthSheetProps {
@@ -12,7 +13,7 @@ interface LengthSheetProps {
 }
 
 export function LengthSheet({ sermon, words, ...sheet }: LengthSheetProps) {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'common']);
   const edit = useEdit();
   const target = sermon.targetLengthMin;
   return (
@@ -32,6 +33,23 @@ export function LengthSheet({ sermon, words, ...sheet }: LengthSheetProps) {
           targetWords: target * WORDS_PER_MINUTE,
         })}
       </Text>
+      <Text variant="label" className="mt-3">
+        {t('length.occasion')}
+      </Text>
+      <View
+        role="radiogroup"
+        aria-label={t('length.occasion')}
+        className="flex-row flex-wrap gap-x-2"
+      >
+        {OCCASIONS.map((occasion) => (
+          <Pill
+            key={occasion}
+            label={t(`common:occasion.${occasion}`)}
+            selected={occasion === sermon.occasion}
+            onPress={() => edit({ type: 'sermon.update', sermonId: sermon.id, occasion })}
+          />
+        ))}
+      </View>
     </Sheet>
   );
 }

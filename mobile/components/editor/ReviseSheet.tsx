@@ -32,8 +32,12 @@ export function ReviseSheet({ section, label, passages, open, onClose }: ReviseS
 
   function decide(accepted: boolean) {
     if (decided || !proposal || (accepted && !accept(proposal))) return;
-    if (accepted) toast.success(t('revise.accepted'));
-    else haptics.light();
+    if (accepted) {
+      toast.success(t('revise.accepted'));
+      setInstruction('');
+    } else {
+      haptics.light();
+    }
     setDecided(true);
     onClose();
   }
@@ -42,7 +46,6 @@ export function ReviseSheet({ section, label, passages, open, onClose }: ReviseS
   function clearIfDecided() {
     if (!decided) return;
     forget();
-    setInstruction('');
     setDecided(false);
   }
 

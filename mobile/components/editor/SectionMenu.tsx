@@ -5,11 +5,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Scissors from 'lucide-react-native/icons/scissors';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet, type MenuItem } from '@/components/ui';
 import { useEdit } from '@/hooks/editor/useEdit';
+import { openingWords } from '@/lib/openingWords';
 import { idsOf, splitAt } from '@/lib/sectionChanges';
 import { toast } from '@/lib/toast';
 import type { OpenSheet } from './EditorSheets';
@@ -45,7 +47,7 @@ export function SectionMenu({
 
   const split: MenuItem = {
     label: t('section.split'),
-    hint: t('section.splitHint', { words: shorten(body.slice(caret), 32) }),
+    hint: t('section.splitHint', { words: shorten(openingWords(body.slice(caret)), 32) }),
     icon: Scissors,
     onPress: () => edit(...splitAt(section, caret)),
     ...whenFull,
@@ -61,6 +63,7 @@ export function SectionMenu({
       {...sheet}
       title={label}
       items={[
+        { label: t('revise.title'), icon: Sparkles, onPress: () => onOpen('revise') },
         {
           label: t('history.title'),
           hint: t('history.hint'),

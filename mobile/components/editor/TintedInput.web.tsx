@@ -17,7 +17,7 @@ export function TintedInput({ children, className, ...props }: ComponentProps<ty
         {...props}
         className={classNames(
           className,
-          'absolute h-full w-full overflow-hidden text-transparent caret-ink selection:bg-primary/25',
+          'absolute min-h-full w-full overflow-hidden text-transparent caret-ink selection:bg-primary/25',
         )}
       />
     </View>

@@ -25,7 +25,8 @@ export function OutlineBar({ sermonId }: { sermonId: string }) {
   function preach() {
     Keyboard.dismiss();
     library.flush();
-    router.push(`/sermon/${sermonId}/preach`);
+    // Unlike push, navigate ignores a double tap.
+    router.navigate(`/sermon/${sermonId}/preach`);
   }
 
   const progress = (

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_FONT_SCALE } from '@/components/editor/fontScale';
 import { Badge, IconButton, Text } from '@/components/ui';
 import { useLibrary } from '@/hooks/library';
 import { KeptNotes, RemoveKeptNotes } from './KeptNotes';
@@ -32,7 +33,7 @@ export function OutlineSection({ entry, label, passages }: OutlineSectionProps) 
       <View className="items-start">
         <View className="flex-row items-center gap-2 self-stretch">
           <View className="flex-1 flex-row flex-wrap items-center gap-x-3">
-            <Text variant="caption">{label}</Text>
+            {label !== entry.heading && <Text variant="caption">{label}</Text>}
             {entry.derived && kind !== 'title' && wordCount > 0 && (
               <Badge label={t('derived')} className="py-1" />
             )}
@@ -52,6 +53,7 @@ export function OutlineSection({ entry, label, passages }: OutlineSectionProps) 
         <Text
           role="heading"
           aria-level={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="max-w-full font-serif-bold text-[28px] leading-9 text-ink"
         >
           {entry.heading}
