@@ -5,15 +5,18 @@ import { resetOnSignOut } from './session';
 
 export const PREACHING_THEMES = ['white', 'sepia', 'dark'] as const;
 
+export type PreachingMode = 'outline' | 'manuscript';
+
 interface PreachingLook {
-  mode: 'outline' | 'manuscript';
+  /** Null shows the outline if the sermon has a stored one, and otherwise the manuscript. */
+  mode: PreachingMode | null;
   fontSize: number;
   /** Null follows the app's light or dark. */
   theme: (typeof PREACHING_THEMES)[number] | null;
 }
 
 export const usePreachingLook = create<PreachingLook>()(
-  persist((): PreachingLook => ({ mode: 'outline', fontSize: 24, theme: null }), {
+  persist((): PreachingLook => ({ mode: null, fontSize: 24, theme: null }), {
     name: 'preachingLook',
     storage: preferenceStorage(),
   }),
@@ -29,6 +32,8 @@ interface Delivery {
   /** Time on the timer before it last started. */
   bankedMs: number;
   touchedAt: number;
+  /** Whether the preaching view is mounted. It is still true at launch if the app was killed. */
+  isOpen: boolean;
 }
 
 const AT_THE_TOP = { sectionId: null, scrolled: 0, runningSince: null, bankedMs: 0 };
@@ -36,7 +41,7 @@ const AT_THE_TOP = { sectionId: null, scrolled: 0, runningSince: null, bankedMs:
 const ABANDONED_AFTER_MS = 2 * 60 * 60_000;
 
 export const useDelivery = create<Delivery>()(
-  persist((): Delivery => ({ ...AT_THE_TOP, sermonId: null, touchedAt: 0 }), {
+  persist((): Delivery => ({ ...AT_THE_TOP, sermonId: null, touchedAt: 0, isOpen: false }), {
     name: 'delivery',
     storage: preferenceStorage(),
   }),
@@ -53,13 +58,23 @@ export function elapsedMs(
   return bankedMs + Math.max(0, now - (runningSince ?? now));
 }
 
+const isRecent = ({ touchedAt }: Delivery) => Date.now() - touchedAt < ABANDONED_AFTER_MS;
+
+/** The sermon that was on screen in the preaching view when the app was last killed, if recent. */
+export function getInterruptedSermonId() {
+  const last = useDelivery.getState();
+  return last.isOpen && isRecent(last) ? last.sermonId : null;
+}
+
 export const delivery = {
   /** Carries on from where this sermon was left, if that was recently. */
   open: (sermonId: string) => {
     const last = useDelivery.getState();
-    const resumes = last.sermonId === sermonId && Date.now() - last.touchedAt < ABANDONED_AFTER_MS;
-    update(resumes ? {} : { ...AT_THE_TOP, sermonId });
+    const resumes = last.sermonId === sermonId && isRecent(last);
+    update({ ...(resumes ? {} : AT_THE_TOP), sermonId, isOpen: true });
   },
+
+  close: () => update({ isOpen: false }),
 
   /** The first turn of the page starts a timer that the preacher forgot. */
   turnTo: (sectionId: string) => {

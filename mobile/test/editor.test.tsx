@@ -2,8 +2,10 @@ import { fingerprint } from '@tertius/core/text';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState, TextInput } from 'react-native';
+import { AppState, BackHandler, Keyboard, Platform, TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Outbox } from '@/services/library/Outbox';
+import { useDelivery } from '@/stores/preaching';
 import { usePulpit } from '@/stores/pulpit';
 import { sampleSermon } from '../../test/support/sermons';
 import { button, press } from './support/fakeAssistant';
@@ -154,6 +156,31 @@ test('jumping to a prompt selects it in a field that leaves scrolling to the pag
   expect(field()).toHaveProp('scrollEnabled', false);
 });
 
+test('a scroll that starts on a text field can cancel its press, so it opens no keyboard', async () => {
+  await open('edit');
+  expect(field()).toHaveProp('rejectResponderTermination', false);
+});
+
+test('the header offers to hide a visible keyboard', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await useKeyboardState.withImplementation(
+    (select) => select({ isVisible: true }),
+    async () => {
+      await open('edit');
+      await press('Hide the keyboard');
+    },
+  );
+  expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
+test('the occasion can be changed', async () => {
+  const app = await open('edit');
+  await press(/Change the target or occasion$/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Funeral' }));
+  await settle(400);
+  expect(app.doc().sermon.occasion).toBe('funeral');
+});
+
 test('a section can be moved without dragging', async () => {
   const app = await open('edit');
   await press('Reorder sections');
@@ -209,6 +236,22 @@ describe('a proposal', () => {
     expect(app.writes()).toEqual([]);
     expect(Haptics.impactAsync).toHaveBeenCalledWith('light');
   });
+
+  test('leaves its instruction to be adjusted after Discard', async () => {
+    await propose();
+    await press('Discard');
+    await settle(400);
+    await press('Revise with AI: Introduction');
+    expect(screen.getByDisplayValue('Make it warmer.')).toBeOnTheScreen();
+  });
+
+  test('is offered on its card while it is undecided', async () => {
+    await propose();
+    await press('Close');
+    await settle(400);
+    await press('Review the proposal: Introduction');
+    expect(button('Accept')).toBeOnTheScreen();
+  });
 });
 
 test('a speaker note corrected offline shows at once and syncs later', async () => {
@@ -239,4 +282,57 @@ test('preaching keeps the screen awake, and its place and timer outlast time in 
   await press('Leave the preaching view');
   expect(deactivateKeepAwake).toHaveBeenCalled();
   expect(usePulpit.getState().active).toBe(false);
+});
+
+describe('the preaching view', () => {
+  test('jumps to a chosen section', async () => {
+    await open('preach');
+    await press(/Go to a section$/);
+    fireEvent.press(screen.getByRole('radio', { name: /Conclusion/ }));
+    await settle(400);
+    expect(screen.getByText('Conclusion · 3 of 3')).toBeOnTheScreen();
+  });
+
+  test('stays on the last section when Finish is cancelled', async () => {
+    await open('preach');
+    for (const name of [/^Next/, /^Next/, 'Finish', 'Not yet']) await press(name);
+    expect(screen.getByText('Conclusion · 3 of 3')).toBeOnTheScreen();
+  });
+
+  test('opens a sermon without a stored outline as its manuscript', async () => {
+    const sermon = sampleSermon({ words: 90, sections: [{ outline: null }, { outline: null }] });
+    await renderApp({ url: `/sermon/${sermon.sermonId}/preach`, changes: [sermon] });
+    expect(button('Outline')).toBeOnTheScreen();
+  });
+
+  test('intercepts the back gesture once the timer runs, on Android only', async () => {
+    await open('preach');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await press('Start timer');
+    const results = addListener.mock.calls.map(([, listener]) => listener());
+    addListener.mockRestore();
+    expect(results).toEqual(Platform.OS === 'android' ? [true] : []);
+  });
+
+  test.each([
+    [
+      'reopens at launch if the app was killed in it',
+      { isOpen: true, minutesAgo: 5 },
+      '/sermon/hope/preach',
+    ],
+    ['stays closed at launch if the preacher left it', { isOpen: false, minutesAgo: 5 }, '/'],
+    ['stays closed at launch the next morning', { isOpen: true, minutesAgo: 600 }, '/'],
+  ])('%s', async (_, { isOpen, minutesAgo }, expectedPath) => {
+    await renderApp({
+      changes: [sampleSermon({ sermonId: 'hope', words: 90 })],
+      before: () =>
+        useDelivery.setState({
+          sermonId: 'hope',
+          isOpen,
+          touchedAt: Date.now() - minutesAgo * 60_000,
+        }),
+    });
+    await settle();
+    expect(screen).toHavePathname(expectedPath);
+  });
 });

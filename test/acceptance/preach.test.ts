@@ -34,7 +34,7 @@ test('the timer starts with the first page, and says how far ahead or behind thi
   await expect(timer).toHaveText('31:301:30 over');
   expect(await accessibilityFaults()).toEqual([]);
 
-  await press('Finish', 'Preach');
+  await press('Finish', 'Done', 'Preach');
   await expect(timer).toHaveText('0:0030:00 left');
   await expect(page.getByText('Title · 1 of 4')).toBeVisible();
 });

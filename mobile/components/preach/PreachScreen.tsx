@@ -8,13 +8,15 @@ import { SermonUnavailable } from '@/components/editor/SermonUnavailable';
 import { Screen, ThemeScope } from '@/components/ui';
 import { useSectionLabels } from '@/hooks/editor/useSectionLabels';
 import { useSermon } from '@/hooks/library';
+import { useBlockAndroidBack } from '@/hooks/preach/useBlockAndroidBack';
 import { usePulpitHold } from '@/hooks/preach/usePulpitHold';
 import { useAppScheme } from '@/hooks/useTheme';
 import { goBack } from '@/lib/goBack';
-import { delivery, useDelivery, usePreachingLook } from '@/stores/preaching';
+import { delivery, useDelivery, usePreachingLook, type PreachingMode } from '@/stores/preaching';
 import { PageTurner } from './PageTurner';
 import { PreachingOptions } from './PreachingOptions';
 import { PreachingPage } from './PreachingPage';
+import { SectionPicker, SectionPickerButton } from './SectionPicker';
 import { TimerBar } from './TimerBar';
 
 /** A thumb that strays to the edge must not close the sermon. */
@@ -22,6 +24,11 @@ const FULL_SCREEN = { gestureEnabled: false, autoHideHomeIndicator: true };
 
 const hasSomethingToSay = ({ section, points, looseNotes, keptNotes }: OutlineEntry) =>
   points.length > 0 || (section.heading + looseNotes + keptNotes).trim() !== '';
+
+/** An outline derived from the text is only excerpts, so such a sermon opens as its manuscript. */
+function getDefaultMode(entries: OutlineEntry[]): PreachingMode {
+  return entries.every(({ derived }) => derived) ? 'manuscript' : 'outline';
+}
 
 export function PreachScreen() {
   const { t } = useTranslation('outline');
@@ -51,14 +58,25 @@ function Pulpit({ doc }: { doc: SermonDoc }) {
   );
   const appTheme = useAppScheme() === 'dark' ? 'dark' : 'white';
   const theme = usePreachingLook((look) => look.theme ?? appTheme);
+  const mode = usePreachingLook((look) => look.mode ?? getDefaultMode(entries));
+  const isTimerRunning = useDelivery(({ runningSince }) => runningSince !== null);
+  const [isPickerOpen, setPickerOpen] = useState(false);
 
   usePulpitHold();
-  useLayoutEffect(() => delivery.open(sermon.id), [sermon.id]);
+  useBlockAndroidBack(isTimerRunning);
+  useLayoutEffect(() => {
+    delivery.open(sermon.id);
+    return delivery.close;
+  }, [sermon.id]);
 
   const outline = `/sermon/${sermon.id}/outline`;
   const leave = () => goBack(outline);
   const entry = entries[index];
   if (!entry) return <Redirect href={outline} />;
+
+  const label = labelOf(entry.section);
+  const position = t('preach.position', { number: index + 1, total: entries.length });
+  const caption = label === entry.heading ? position : t('preach.caption', { label, position });
 
   return (
     <ThemeScope theme={theme}>
@@ -71,14 +89,22 @@ function Pulpit({ doc }: { doc: SermonDoc }) {
         <PreachingPage
           key={entry.section.id}
           entry={entry}
-          caption={t('preach.place', {
-            label: labelOf(entry.section),
-            place: index + 1,
-            count: entries.length,
-          })}
+          mode={mode}
+          header={<SectionPickerButton caption={caption} onPress={() => setPickerOpen(true)} />}
           passages={sermon.passages}
         />
-        <PageTurner previous={entries[index - 1]} next={entries[index + 1]} onFinish={leave} />
+        <PageTurner
+          mode={mode}
+          previous={entries[index - 1]}
+          next={entries[index + 1]}
+          onFinish={leave}
+        />
+        <SectionPicker
+          entries={entries}
+          currentId={entry.section.id}
+          open={isPickerOpen}
+          onClose={() => setPickerOpen(false)}
+        />
       </Screen>
     </ThemeScope>
   );
