@@ -1,4 +1,6 @@
 import { textOf } from '../prose';
+import type { PassageRef } from '../schemas';
+import { toParagraphs } from './paragraphs';
 import type { Paragraph, SermonDocument } from './types';
 
 const INDENT = '    ';
@@ -18,10 +20,15 @@ function linesOf({ style, runs, list }: Paragraph): string {
   return style === 'quote' || style === 'note' ? text.replace(/^/gm, INDENT) : text;
 }
 
-export function toPlainText({ paragraphs }: SermonDocument): string {
+export function toPlainText({ paragraphs }: Pick<SermonDocument, 'paragraphs'>): string {
   const parts = paragraphs.map((paragraph, index) => {
     const previous = paragraphs[index - 1];
     return (previous ? gapBetween(previous, paragraph) : '') + linesOf(paragraph);
   });
   return `${parts.join('')}\n`;
+}
+
+/** One Markdown `body` as plain text, with a marker after each quotation that fails its check. */
+export async function convertBodyToPlainText(body: string, passages: PassageRef[]) {
+  return toPlainText({ paragraphs: await toParagraphs(body, passages) }).trimEnd();
 }

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import {
   buildDocument,
+  convertBodyToPlainText,
   fileNameFor,
   hasSomethingToExport,
   paperFor,
@@ -109,4 +110,9 @@ test('paper follows the region', () => {
     'a4',
     'letter',
   ]);
+});
+
+test('a single body converts to plain text with its verify markers', async () => {
+  const text = await convertBodyToPlainText('Read *John 3:99* tonight.', []);
+  expect(text).toBe('Read John 3:99 [verify] tonight.');
 });

@@ -10,7 +10,7 @@ import { useLibrary } from '@/hooks/library';
 import { oneLine } from '@/lib/oneLine';
 import { writeByHand } from '@/lib/sectionChanges';
 import { selectText } from '@/lib/selectText';
-import { MAX_FONT_SCALE } from './fontScale';
+import { MAX_HEADING_FONT_SCALE } from './fontScale';
 import { SaveProblem } from './SaveProblem';
 import { TintedInput } from './TintedInput';
 import { TintedText } from './TintedText';
@@ -57,7 +57,7 @@ export function BodyField({ section, label, passages, spot, onCaretMove }: BodyF
           {...oneLine(field.change)}
           ref={input}
           value={field.text}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           className="min-h-11 font-serif-bold text-[26px] leading-9"
         />
       ) : (

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, Icon, Tappable, Text } from '@/components/ui';
-import { MAX_FONT_SCALE } from './fontScale';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 
 /** A row of actions within a thumb's reach, clear of the home bar. */
 export function BottomBar({ above, children }: { above?: ReactNode; children: ReactNode }) {
@@ -32,7 +32,7 @@ export function BarButton({ icon, label, className = 'min-w-14', onPress }: BarB
       onPress={onPress}
     >
       <Icon as={icon} size={22} />
-      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-xs font-medium">
+      <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} className="text-xs font-medium">
         {label}
       </Text>
     </Tappable>

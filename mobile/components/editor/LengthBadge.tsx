@@ -4,7 +4,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
-import { MAX_FONT_SCALE } from './fontScale';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 
 interface LengthBadgeProps {
   words: number;
@@ -28,13 +28,13 @@ export function LengthBadge({ words, target, onPress }: LengthBadgeProps) {
       <Icon as={off ? ClockAlert : Clock} size={18} color={off ? 'warning' : 'body'} />
       <View>
         <Text
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           className={`text-sm font-semibold ${off ? 'text-warning' : 'text-ink'}`}
         >
           {lines[0]}
         </Text>
         <Text
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           className={`text-xs ${off ? 'text-warning' : 'text-body'}`}
         >
           {lines[1]}

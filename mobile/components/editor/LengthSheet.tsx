@@ -5,19 +5,31 @@ import { View } from 'react-native';
 import { LengthSlider, Pill, Sheet, Text } from '@/components/ui';
 import { useEdit } from '@/hooks/editor/useEdit';
 
-interface LengthSheetProps {
+interface LengthFormProps {
   sermon: Sermon;
   words: number;
+}
+
+interface LengthSheetProps extends LengthFormProps {
   open: boolean;
   onClose: () => void;
 }
 
 export function LengthSheet({ sermon, words, ...sheet }: LengthSheetProps) {
+  const { t } = useTranslation('editor');
+  return (
+    <Sheet {...sheet} title={t('length.title')}>
+      <LengthForm sermon={sermon} words={words} />
+    </Sheet>
+  );
+}
+
+function LengthForm({ sermon, words }: LengthFormProps) {
   const { t } = useTranslation(['editor', 'common']);
   const edit = useEdit();
   const target = sermon.targetLengthMin;
   return (
-    <Sheet {...sheet} title={t('length.title')}>
+    <>
       <LengthSlider
         label={t('length.target')}
         value={target}
@@ -50,6 +62,6 @@ export function LengthSheet({ sermon, words, ...sheet }: LengthSheetProps) {
           />
         ))}
       </View>
-    </Sheet>
+    </>
   );
 }

@@ -1,2 +1,2 @@
-/** For toolbar labels and display headings, which would crowd out the text or break mid-word. */
-export const MAX_FONT_SCALE = 1.4;
+/** Display headings are large already, and at a higher scale they break mid-word on a phone. */
+export const MAX_HEADING_FONT_SCALE = 1.4;

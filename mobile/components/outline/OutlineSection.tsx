@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MAX_FONT_SCALE } from '@/components/editor/fontScale';
+import { MAX_HEADING_FONT_SCALE } from '@/components/editor/fontScale';
 import { Badge, IconButton, Text } from '@/components/ui';
 import { useLibrary } from '@/hooks/library';
 import { KeptNotes, RemoveKeptNotes } from './KeptNotes';
@@ -53,7 +53,7 @@ export function OutlineSection({ entry, label, passages }: OutlineSectionProps) 
         <Text
           role="heading"
           aria-level={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
           className="max-w-full font-serif-bold text-[28px] leading-9 text-ink"
         >
           {entry.heading}

@@ -8,8 +8,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BarButton, BottomBar } from '@/components/editor/BottomBar';
-import { MAX_FONT_SCALE } from '@/components/editor/fontScale';
 import { ConfirmDialog, Icon, IconButton, Tappable, Text } from '@/components/ui';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import { delivery, usePreachingLook, type PreachingMode } from '@/stores/preaching';
 
 interface PageTurnerProps {
@@ -56,14 +56,14 @@ export function PageTurner({ mode, previous, next, onFinish }: PageTurnerProps) 
         <View className="flex-1">
           {next && (
             <Text
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               className="text-xs font-medium text-primary-strong"
             >
               {t('preach.next')}
             </Text>
           )}
           <Text
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             variant="label"
             numberOfLines={1}
             className="text-primary-strong"

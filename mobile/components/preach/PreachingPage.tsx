@@ -1,7 +1,7 @@
 import type { OutlineEntry } from '@tertius/core/outline';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { MAX_FONT_SCALE } from '@/components/editor/fontScale';
+import { MAX_HEADING_FONT_SCALE } from '@/components/editor/fontScale';
 import { KeptNotes } from '@/components/outline/KeptNotes';
 import { Points } from '@/components/outline/Points';
 import { Prose } from '@/components/scripture/Prose';
@@ -36,7 +36,7 @@ export function PreachingPage({ entry, mode, header, passages }: PreachingPagePr
           {header}
           <Text
             role="heading"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_HEADING_FONT_SCALE}
             className="font-serif-bold text-ink"
             style={{ fontSize: headingSize, lineHeight: headingSize * 1.25 }}
           >

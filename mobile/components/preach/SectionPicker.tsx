@@ -1,7 +1,6 @@
 import type { OutlineEntry } from '@tertius/core/outline';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useTranslation } from 'react-i18next';
-import { MAX_FONT_SCALE } from '@/components/editor/fontScale';
 import { Icon, OptionRow, Sheet, Tappable, Text } from '@/components/ui';
 import { useSectionLabels } from '@/hooks/editor/useSectionLabels';
 import { delivery } from '@/stores/preaching';
@@ -20,7 +19,7 @@ export function SectionPickerButton({
       className="max-w-full flex-row items-center gap-1.5 self-start rounded-xl"
       onPress={onPress}
     >
-      <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE} className="shrink">
+      <Text variant="caption" className="shrink">
         {caption}
       </Text>
       <Icon as={ChevronDown} size={16} color="muted" />

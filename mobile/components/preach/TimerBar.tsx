@@ -6,8 +6,8 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MAX_FONT_SCALE } from '@/components/editor/fontScale';
 import { Badge, Column, IconButton, Text } from '@/components/ui';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import { useTimer } from '@/hooks/preach/useTimer';
 import { delivery } from '@/stores/preaching';
 
@@ -46,7 +46,7 @@ function Timer({ sections, index, target }: TimerProps) {
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-1 pl-1">
         <View accessible role="timer">
           <Text
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             className="text-xl font-bold leading-6 text-ink"
             style={STEADY_DIGITS}
           >
@@ -54,7 +54,7 @@ function Timer({ sections, index, target }: TimerProps) {
           </Text>
           <Text
             variant="meta"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             className={left < 0 ? 'font-semibold text-danger' : undefined}
             style={STEADY_DIGITS}
           >
