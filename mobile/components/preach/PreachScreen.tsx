@@ -6,12 +6,13 @@ import { useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SermonUnavailable } from '@/components/editor/SermonUnavailable';
 import { Screen, ThemeScope } from '@/components/ui';
+import { useAndroidBack } from '@/hooks/bible/useAndroidBack';
 import { useSectionLabels } from '@/hooks/editor/useSectionLabels';
 import { useSermon } from '@/hooks/library';
-import { useBlockAndroidBack } from '@/hooks/preach/useBlockAndroidBack';
 import { usePulpitHold } from '@/hooks/preach/usePulpitHold';
 import { useAppScheme } from '@/hooks/useTheme';
 import { goBack } from '@/lib/goBack';
+import { haptics } from '@/lib/haptics';
 import { delivery, useDelivery, usePreachingLook, type PreachingMode } from '@/stores/preaching';
 import { PageTurner } from './PageTurner';
 import { PreachingOptions } from './PreachingOptions';
@@ -63,7 +64,8 @@ function Pulpit({ doc }: { doc: SermonDoc }) {
   const [isPickerOpen, setPickerOpen] = useState(false);
 
   usePulpitHold();
-  useBlockAndroidBack(isTimerRunning);
+  // Android's edge swipe is its back button, so during a sermon that only vibrates.
+  useAndroidBack(isTimerRunning ? haptics.light : null);
   useLayoutEffect(() => {
     delivery.open(sermon.id);
     return delivery.close;
