@@ -118,6 +118,9 @@ export const FONTS = {
   serifBoldItalic: 'Lora_700Bold_Italic',
 } as const;
 
+/** `maxFontSizeMultiplier` for text that doesn't scroll, so that the content keeps its space. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
 export const SHADOWS = {
   small: { boxShadow: '0 1px 2px rgba(0, 0, 0, 0.05)' },
   card: { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.06)' },

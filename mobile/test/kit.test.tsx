@@ -2,10 +2,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState } from 'react';
-import { Appearance, Modal } from 'react-native';
+import { AccessibilityInfo, Appearance, Modal, Platform, TextInput } from 'react-native';
 import { CrashScreen } from '@/components/app/CrashScreen';
 import { InterfaceProvider } from '@/components/app/InterfaceProvider';
-import { Field, LengthSlider, MenuSheet, Sheet, Text, ToastHost } from '@/components/ui';
+import { Field, LengthSlider, MenuSheet, Problem, Sheet, Text, ToastHost } from '@/components/ui';
 import { useTheme } from '@/hooks/useTheme';
 import { toast } from '@/lib/toast';
 import { useAppearance } from '@/stores/appearance';
@@ -25,6 +25,15 @@ test('the system back button closes a sheet, or turns back one of its pages', ()
   screen.rerender(<Sheet open title="Books" onClose={onClose} />);
   pressSystemBack();
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('an input that took focus as its sheet opened is focused again on Android only', () => {
+  render(<Sheet open title="Search" onClose={jest.fn()} />);
+  const input = {};
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(input);
+  const focusTextInput = jest.spyOn(TextInput.State, 'focusTextInput').mockReturnValueOnce();
+  fireEvent(screen.UNSAFE_getByType(Modal), 'show');
+  expect(focusTextInput.mock.calls).toEqual(Platform.OS === 'android' ? [[input]] : []);
 });
 
 test('a menu runs its item once, after it has left the screen', async () => {
@@ -68,6 +77,14 @@ test('a toast outlives the sheet that raised it', async () => {
 test('a field counts characters as the server does', () => {
   render(<Field label="Theme" limit={300} value="Joy 🎄" />);
   expect(screen.getByText('5 / 300')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Check the address.', <Field label="E-mail" error="Check the address." />],
+  ['Sign-in failed.', <Problem message="Sign-in failed." />],
+])('a screen reader announces the error %j', (message, element) => {
+  render(element);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(message);
 });
 
 test('the length moves in steps of five and stops at an hour', () => {

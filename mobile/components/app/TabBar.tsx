@@ -5,7 +5,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
-import { SHADOWS } from '@/constants/theme';
+import { GRADIENTS, MAX_BAR_FONT_SCALE, SHADOWS } from '@/constants/theme';
 import { classNames } from '@/lib/classNames';
 import { haptics } from '@/lib/haptics';
 
@@ -37,6 +37,13 @@ export function TabBar({ state, navigation, insets, rail }: BottomTabBarProps & 
         rail ? { paddingTop: insets.top } : { paddingRight: insets.right, ...SHADOWS.bar },
       ]}
     >
+      {/* The Sermons tab has a light status bar, whose clock would be invisible on a white rail. */}
+      {rail && current?.name === 'index' && (
+        <View
+          className="absolute -right-px left-0 top-0"
+          style={{ height: insets.top, backgroundColor: GRADIENTS.listHeader[0] }}
+        />
+      )}
       <View role="tablist" className={rail ? 'min-w-24 gap-2 pt-4' : 'flex-row'}>
         {TABS.map(({ route, label, icon }) => {
           const active = route === current?.name;
@@ -68,7 +75,7 @@ export function TabBar({ state, navigation, insets, rail }: BottomTabBarProps & 
                 fill={active ? 'primaryTint' : undefined}
               />
               <Text
-                maxFontSizeMultiplier={1.6}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 className={classNames(
                   'text-xs font-medium',
                   active ? 'text-primary' : 'text-muted',

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ImportSheet } from '@/components/documents/ImportSheet';
 import { Column, IconButton, SearchField, Text } from '@/components/ui';
-import { GRADIENTS } from '@/constants/theme';
+import { GRADIENTS, MAX_BAR_FONT_SCALE } from '@/constants/theme';
 
 interface ListHeaderProps {
   count: number;
@@ -29,12 +29,15 @@ export function ListHeader({ count, search, onSearch }: ListHeaderProps) {
             <Text
               variant="screenTitle"
               role="heading"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               className="text-white"
             >
               {t('title')}
             </Text>
-            <Text maxFontSizeMultiplier={1.4} className="text-[15px] leading-6 text-white/70">
+            <Text
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              className="text-[15px] leading-6 text-white/70"
+            >
               {t('count', { count })}
             </Text>
           </View>

@@ -3,11 +3,14 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
-import Animated, { SlideInUp } from 'react-native-reanimated';
+import { View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/ui';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOnline } from '@/hooks/useOnline';
+import { WindowInsetsContext } from '@/hooks/useWindowInsets';
 import { usePulpit } from '@/stores/pulpit';
 
 const BACK_ONLINE_MS = 2_000;
@@ -38,21 +41,24 @@ function useStripName(): StripName | null {
 function Strip({ name, top }: { name: StripName; top: number }) {
   const { t } = useTranslation('sync');
   const { Glyph, surface } = STRIPS[name];
-  const words = t(name);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(words);
-  }, [words]);
+  const message = t(name);
+  useAnnouncement(message);
   return (
-    <View className="overflow-hidden bg-card">
+    <View className={`overflow-hidden ${surface}`}>
       <StatusBar style="light" />
-      <Animated.View entering={SlideInUp.duration(300)}>
+      <Animated.View entering={FadeInUp.duration(300)}>
         <View
           role="alert"
           style={{ paddingTop: top + 8 }}
           className={`flex-row items-center justify-center gap-2 px-4 pb-2 ${surface}`}
         >
           <Glyph aria-hidden size={16} color="white" />
-          <Text className="shrink text-sm font-medium text-white">{words}</Text>
+          <Text
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            className="shrink text-sm font-medium text-white"
+          >
+            {message}
+          </Text>
         </View>
       </Animated.View>
     </View>
@@ -68,7 +74,9 @@ export function OfflineBanner({ children }: { children: ReactNode }) {
   return (
     <View className="flex-1">
       {shown && <Strip name={shown} top={insets.top} />}
-      <SafeAreaInsetsContext value={below}>{children}</SafeAreaInsetsContext>
+      <WindowInsetsContext value={insets}>
+        <SafeAreaInsetsContext value={below}>{children}</SafeAreaInsetsContext>
+      </WindowInsetsContext>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { createButton } from '@gluestack-ui/core/button/creator';
 import type { LucideIcon } from 'lucide-react-native';
+import { useMemo } from 'react';
 import { ActivityIndicator, Pressable, View, type PressableProps } from 'react-native';
 import { useColors } from '@/hooks/useTheme';
 import { classNames } from '@/lib/classNames';
@@ -44,6 +45,7 @@ export function Button({
   const { surface, color } = VARIANTS[variant];
   const measures = SIZES[size];
   const tint = useColors()[color];
+  const labelStyle = useMemo(() => ({ color: tint }), [tint]);
   return (
     <Base
       aria-label={label}
@@ -63,7 +65,7 @@ export function Button({
       <Text
         maxFontSizeMultiplier={2}
         className={`shrink text-center font-semibold ${measures.text}`}
-        style={{ color: tint }}
+        style={labelStyle}
       >
         {label}
       </Text>

@@ -7,7 +7,8 @@ export function Card({ className, style, ...props }: ComponentPropsWithRef<typeo
   return (
     <View
       {...props}
-      style={[SHADOWS.card, style]}
+      // On phones, NativeWind resolves every class again whenever `style` changes identity.
+      style={style ? [SHADOWS.card, style] : SHADOWS.card}
       className={classNames('rounded-[20px] bg-card p-5', className)}
     />
   );

@@ -1,8 +1,8 @@
 import { createAlertDialog } from '@gluestack-ui/core/alert-dialog/creator';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { useWindowInsets } from '@/hooks/useWindowInsets';
 import { haptics } from '@/lib/haptics';
 import { Button } from './Button';
 import { KeyboardAvoider } from './Keyboard';
@@ -14,7 +14,7 @@ const Dialog = createAlertDialog({
   Content: View,
   CloseButton: Pressable,
   Header: View,
-  Body: ScrollView,
+  Body: View,
   Footer: View,
   Backdrop: Pressable,
 });
@@ -51,16 +51,26 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom } = useWindowInsets();
+  const scrollView = useRef<ScrollView>(null);
 
   useEffect(() => {
     if (open && destructive) haptics.medium();
   }, [open, destructive]);
 
+  // `children` hold any input and come last, so they are clipped first when the keyboard opens.
+  useEffect(() => {
+    if (!open) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollView.current?.scrollToEnd(),
+    );
+    return () => subscription.remove();
+  }, [open]);
+
   if (!open) return null;
   return (
     <ModalLayer label={title} onRequestClose={onClose}>
-      <KeyboardAvoider>
+      <KeyboardAvoider offset={-bottom}>
         <Dialog
           isOpen
           {...IN_PLACE}
@@ -74,17 +84,15 @@ export function ConfirmDialog({
             aria-label={title}
             className="max-h-full w-full max-w-[340px] gap-2 rounded-2xl border border-line bg-card p-6 web:outline-none"
           >
-            <Text variant="title" role="heading">
-              {title}
-            </Text>
-            <Dialog.Body
-              keyboardShouldPersistTaps="handled"
-              className="grow-0"
-              contentContainerClassName="gap-4"
-            >
-              {message ? <Text>{message}</Text> : null}
-              {children}
-            </Dialog.Body>
+            <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled" className="grow-0">
+              <Text variant="title" role="heading">
+                {title}
+              </Text>
+              <Dialog.Body className="mt-2 gap-4">
+                {message ? <Text>{message}</Text> : null}
+                {children}
+              </Dialog.Body>
+            </ScrollView>
             <Dialog.Footer className="mt-4 flex-row flex-wrap justify-end gap-3">
               <Button variant="outline" label={cancelLabel ?? t('cancel')} onPress={onClose} />
               <Button

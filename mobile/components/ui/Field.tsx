@@ -72,6 +72,7 @@ export function Field({
           aria-describedby={noteId}
           placeholderTextColor={colors.muted}
           textAlignVertical={props.multiline ? 'top' : 'center'}
+          rejectResponderTermination={false}
           {...props}
           {...focusProps}
           controlRef={ref}

@@ -1,6 +1,7 @@
 import { countCharacters } from '@tertius/core/text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Text } from './Text';
 
 interface FieldNoteProps {
@@ -14,6 +15,7 @@ interface FieldNoteProps {
 /** The line under a field: its error or hint, and its counter. */
 export function FieldNote({ id, value, hint, error, limit }: FieldNoteProps) {
   const { t } = useTranslation();
+  useAnnouncement(error);
   if (!error && !hint && limit === undefined) return null;
   const used = countCharacters(value);
   return (

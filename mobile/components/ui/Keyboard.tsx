@@ -15,6 +15,8 @@ export function KeyboardScroll({
     <KeyboardAwareScrollView
       bottomOffset={56}
       keyboardShouldPersistTaps="handled"
+      // The iPhone keyboard has no dismiss key for multiline inputs.
+      keyboardDismissMode="interactive"
       style={FILL}
       contentContainerStyle={GROW}
       {...props}

@@ -1,5 +1,5 @@
-import { useEffect, useId, type ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { useEffect, useId, useState, type ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, TextInput } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { create } from 'zustand';
 import { useTheme } from '@/hooks/useTheme';
@@ -32,6 +32,17 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
     };
   }, [id]);
 
+  // On Android, `autoFocus` runs before the modal's window is shown, so it opens no keyboard.
+  const [inputBehindModal] = useState(() =>
+    Platform.OS === 'android' ? TextInput.State.currentlyFocusedInput() : null,
+  );
+  function repeatAutoFocus() {
+    const input = TextInput.State.currentlyFocusedInput();
+    if (input === inputBehindModal) return;
+    TextInput.State.blurTextInput(input);
+    TextInput.State.focusTextInput(input);
+  }
+
   return (
     <Modal
       transparent
@@ -41,6 +52,7 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
       aria-label={label}
       aria-hidden={covered}
       onRequestClose={onRequestClose}
+      onShow={Platform.OS === 'android' ? repeatAutoFocus : undefined}
     >
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <ThemeScope theme={theme}>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import { goBack } from '@/lib/goBack';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -33,11 +34,16 @@ export function ScreenHeader({ title, subtitle, back = '/', leading, actions }: 
         )}
         {leading}
         <View className="min-w-0 flex-1">
-          <Text variant="barTitle" role="heading" numberOfLines={1}>
+          <Text
+            variant="barTitle"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="meta" numberOfLines={1}>
+            <Text variant="meta" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {subtitle}
             </Text>
           ) : null}

@@ -5,7 +5,8 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
+import { useWindowInsets } from '@/hooks/useWindowInsets';
 import { IconButton } from './IconButton';
 import { KeyboardAvoider } from './Keyboard';
 import { Text } from './Text';
@@ -14,6 +15,7 @@ export const SLIDE_MS = 220;
 const SLIDE = { duration: SLIDE_MS, easing: Easing.bezierFn(0.22, 1, 0.36, 1) };
 const HANDLE_HEIGHT = 24;
 const TOP_GAP = 64;
+const MAX_WIDTH = { regular: 576, wide: 1024 };
 
 export interface SheetPanelProps {
   open: boolean;
@@ -60,10 +62,13 @@ export function SheetPanel({
 }: SheetPanelProps) {
   const { t } = useTranslation();
   const sheet = useRef<BottomSheet>(null);
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const window = useWindowDimensions();
-  const [room, setRoom] = useState(window.height);
-  const maxHeight = room - Math.max(insets.top, TOP_GAP) - HANDLE_HEIGHT;
+  // The keyboard reduces `availableHeight`. The sheet then gives up `TOP_GAP` before it shrinks.
+  const [availableHeight, setAvailableHeight] = useState(window.height);
+  const maxHeight = Math.min(window.height - TOP_GAP, availableHeight - insets.top) - HANDLE_HEIGHT;
+  const safeWidth = window.width - 2 * Math.max(insets.left, insets.right);
+  const maxWidth = Math.min(safeWidth, wide ? MAX_WIDTH.wide : MAX_WIDTH.regular);
 
   const position = useSharedValue(-1);
   const dimming = useAnimatedStyle(() => ({ opacity: (position.get() + 1) * backdropOpacity }));
@@ -78,7 +83,7 @@ export function SheetPanel({
   return (
     <>
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: 'black' }, dimming]} />
-      <KeyboardAvoider>
+      <KeyboardAvoider offset={-insets.bottom}>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
@@ -86,8 +91,9 @@ export function SheetPanel({
         />
         <View
           pointerEvents="box-none"
-          className={`w-full flex-1 self-center ${wide ? 'max-w-5xl' : 'max-w-xl'}`}
-          onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
+          className="w-full flex-1 self-center"
+          style={{ maxWidth }}
+          onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
         >
           <BottomSheet
             ref={sheet}
@@ -134,11 +140,16 @@ export function SheetPanel({
                       variant="title"
                       role="heading"
                       numberOfLines={2}
+                      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                       className="text-[22px] leading-7"
                     >
                       {title}
                     </Text>
-                    {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+                    {subtitle ? (
+                      <Text variant="meta" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                        {subtitle}
+                      </Text>
+                    ) : null}
                   </View>
                   <IconButton icon={X} variant="fill" label={t('close')} onPress={onClose} />
                 </View>

@@ -13,6 +13,8 @@ export function TextArea({ className, ...props }: TextInputProps & { ref?: Ref<T
     <TextInput
       multiline
       textAlignVertical="top"
+      // With the iOS default, a scroll that starts on the input ends by focusing it.
+      rejectResponderTermination={false}
       placeholderTextColor={colors.muted}
       {...props}
       className={classNames('p-0 text-base text-ink web:outline-none', GROWING_INPUT, className)}

@@ -2,6 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { SHADOWS } from '@/constants/theme';
@@ -13,6 +15,7 @@ const ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
 
 /** Clears the tab bar, the chat composer and a form's footer. */
 const BOTTOM_OFFSET = 112;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 const bubble = (kind: ToastKind) =>
   function ToastBubble({ text1, isVisible }: ToastConfigParams<unknown>) {
@@ -34,5 +37,15 @@ const config = { success: bubble('success'), error: bubble('error'), info: bubbl
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={config} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  // The library's `avoidKeyboard` works only on iOS, and edge-to-edge Android doesn't resize.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const reducedMotion = useReducedMotion();
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET}
+      animationConfig={reducedMotion ? NO_ANIMATION : undefined}
+    />
+  );
 }
