@@ -16,6 +16,12 @@ const config: ExpoConfig = {
     package: 'app.tertius',
     // Sermons hold pastoral details, and the account is their backup.
     allowBackup: false,
+    // Expo's template requests these. Import and export use system dialogs, which need none.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -26,7 +32,7 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-secure-store',
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-apple-authentication',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 140, backgroundColor: NAVY }],
   ],

@@ -35,7 +35,7 @@ export function SignInScreen() {
 
   function forgotPassword() {
     setEmail(form.getValues('email'));
-    router.push('/forgot-password');
+    router.navigate('/forgot-password');
   }
 
   return (
@@ -44,7 +44,6 @@ export function SignInScreen() {
       subtitle={t(`${mode}.subtitle`)}
       links={
         <>
-          {' '}
           <Button variant="ghost" size="sm" label={t(`${mode}.switch`)} onPress={switchMode} />
           {mode === 'logIn' && (
             <Button variant="ghost" size="sm" label={t('forgot.link')} onPress={forgotPassword} />

@@ -26,7 +26,7 @@ void SplashScreen.preventAutoHideAsync();
 export function RootStack() {
   const status = useSession((session) => session.status);
   const preaching = usePulpit((pulpit) => pulpit.active);
-  const still = useReducedMotion();
+  const reducedMotion = useReducedMotion();
   const ready = useBundledFonts() && status !== 'restoring';
 
   useEffect(() => {
@@ -38,7 +38,12 @@ export function RootStack() {
     <>
       <OfflineBanner>
         <Stack
-          screenOptions={{ headerShown: false, animation: still ? 'none' : 'slide_from_right' }}
+          screenOptions={{
+            headerShown: false,
+            animation: reducedMotion ? 'none' : 'slide_from_right',
+            // On iOS 26 the default is a full-width back swipe, which competes with slider drags.
+            fullScreenGestureEnabled: false,
+          }}
         >
           <Stack.Protected guard={status === 'signedIn'}>
             {ACCOUNT_ROUTES.map((name) => (

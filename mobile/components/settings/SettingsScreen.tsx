@@ -42,7 +42,7 @@ export function SettingsScreen() {
               tile="assistant"
               label={t('preaching.title')}
               value={t(preachingSet ? 'preaching.set' : 'preaching.notSet')}
-              onPress={() => router.push('/account/preaching')}
+              onPress={() => router.navigate('/account/preaching')}
             />
           </SettingsGroup>
 
@@ -52,7 +52,7 @@ export function SettingsScreen() {
               icon={BookMarked}
               tile="gold"
               label={t('credits.title')}
-              onPress={() => router.push('/account/credits')}
+              onPress={() => router.navigate('/account/credits')}
             />
           </SettingsGroup>
 
