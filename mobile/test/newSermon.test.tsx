@@ -1,10 +1,12 @@
 import { LIMITS } from '@tertius/core/schemas';
-import { formatReferences } from '@tertius/core/scripture';
+import { formatReferences, readStartingPassage } from '@tertius/core/scripture';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
-import { readStartingPassage } from '@/lib/sermons/startingPassage';
 import { notesFromStudy } from '@/lib/sermons/studyNotes';
 import { Outbox } from '@/services/library/Outbox';
+import { BriefBackup } from '@/services/library/BriefBackup';
+import { openStorage } from '@/services/storage/openStorage';
+import { mockAppState } from './support/appState';
 import { renderApp, settle } from './support/renderApp';
 
 async function press(name, role = 'button') {
@@ -93,6 +95,54 @@ test('going back asks only once something is typed', async () => {
   await press('Back');
   await press('Discard');
   expect(screen).toHavePathname('/');
+});
+
+describe('the form backup', () => {
+  const FUNERAL = {
+    sourceType: 'theme',
+    sourceText: 'Rest',
+    occasion: 'funeral',
+    targetLengthMin: 15,
+    audienceNote: '',
+    notes: 'Mabel kept bees.',
+  };
+  const openBackup = ({ user }) => new BriefBackup(openStorage(user.id).values);
+  const seedBackup = (app) => openBackup(app).write(FUNERAL);
+
+  test('is written when the app enters the background', async () => {
+    const emitAppState = mockAppState();
+    const app = await openForm();
+    await type('Audience note (optional)', 'Her grandchildren');
+    emitAppState('background');
+    await settle();
+    expect(openBackup(app).read()).toMatchObject({ audienceNote: 'Her grandchildren' });
+  });
+
+  test('fills the form after a relaunch', async () => {
+    const app = await openForm({ before: seedBackup });
+    expect(screen.getByText(FUNERAL.notes)).toBeOnTheScreen();
+    await press('Write it myself');
+    expect(app.saved()[0].sermon).toMatchObject({ occasion: 'funeral', notes: FUNERAL.notes });
+  });
+
+  test('is not applied to a sermon started from another passage', async () => {
+    await renderApp({ url: '/sermon/new?passage=Luke 15', before: seedBackup });
+    expect(screen.getByDisplayValue('Luke 15')).toBeOnTheScreen();
+    expect(screen.queryByText(FUNERAL.notes)).toBeNull();
+  });
+
+  test('is cleared when the sermon is created', async () => {
+    const app = await openForm({ before: seedBackup });
+    await press('Write it myself');
+    expect(openBackup(app).read()).toBeUndefined();
+  });
+
+  test('is cleared when the form is discarded', async () => {
+    const app = await openForm({ before: seedBackup });
+    await press('Back');
+    await press('Discard');
+    expect(openBackup(app).read()).toBeUndefined();
+  });
 });
 
 test.each([

@@ -2,6 +2,7 @@ import type { Brief } from '@tertius/core/schemas';
 import { Controller, FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, ConfirmDialog, KeyboardScroll, LengthSlider } from '@/components/ui';
+import { useBriefBackup } from '@/hooks/sermons/useBriefBackup';
 import { useBriefForm } from '@/hooks/sermons/useBriefForm';
 import { useStartSermon } from '@/hooks/sermons/useStartSermon';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -17,7 +18,9 @@ export function BriefForm({ defaults }: { defaults: Brief }) {
   const form = useBriefForm(defaults);
   const { start, started } = useStartSermon();
   const { sourceText, audienceNote, notes } = form.formState.dirtyFields;
-  const guard = useLeaveGuard(!started && [sourceText, audienceNote, notes].some(Boolean));
+  const hasUnsavedText = !started && [sourceText, audienceNote, notes].some(Boolean);
+  const guard = useLeaveGuard(hasUnsavedText);
+  useBriefBackup(form, hasUnsavedText);
 
   const submit = (byHand: boolean) =>
     void form.handleSubmit((brief) => start(brief, { byHand }), haptics.error)();

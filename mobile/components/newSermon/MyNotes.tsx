@@ -2,7 +2,7 @@ import type { Brief } from '@tertius/core/schemas';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Tappable, Text } from '@/components/ui';
@@ -10,10 +10,12 @@ import { NoteField } from './NoteField';
 
 export function MyNotes({ fromStudy }: { fromStudy: boolean }) {
   const { t } = useTranslation('sermons');
-  const { errors } = useFormState<Brief>({ name: 'notes' });
+  const { getValues } = useFormContext<Brief>();
+  const { errors, dirtyFields } = useFormState<Brief>({ name: 'notes' });
   const [open, setOpen] = useState(false);
   // An error must never be folded out of sight.
   if (errors.notes && !open) setOpen(true);
+  const preview = !open && dirtyFields.notes ? getValues('notes')?.trim() : undefined;
 
   return (
     <Card className="p-0">
@@ -24,7 +26,13 @@ export function MyNotes({ fromStudy }: { fromStudy: boolean }) {
       >
         <View className="flex-1">
           <Text variant="label">{t('form.notes')}</Text>
-          <Text variant="meta">{t(fromStudy ? 'form.notesFromStudy' : 'form.notesHint')}</Text>
+          {preview ? (
+            <Text variant="meta" numberOfLines={2}>
+              {preview}
+            </Text>
+          ) : (
+            <Text variant="meta">{t(fromStudy ? 'form.notesFromStudy' : 'form.notesHint')}</Text>
+          )}
         </View>
         <Icon as={open ? ChevronUp : ChevronDown} color="muted" />
       </Tappable>

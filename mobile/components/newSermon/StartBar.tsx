@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, Column, Text } from '@/components/ui';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import { useOnline } from '@/hooks/useOnline';
 
 /** Repeats the occasion and length, which may be scrolled out of sight when Start is pressed. */
@@ -18,7 +19,7 @@ export function StartBar({ onStart, onWrite }: { onStart: () => void; onWrite: (
   return (
     <View className="border-t border-line bg-card" style={{ paddingBottom: bottom }}>
       <Column className="gap-2 px-4 pb-3 pt-2">
-        <Text variant="meta" maxFontSizeMultiplier={1.3} className="text-center">
+        <Text variant="meta" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} className="text-center">
           {online
             ? `${t(`common:occasion.${occasion}`)} · ${t('common:minutes', { count: minutes })}`
             : t('form.offline')}

@@ -1,4 +1,5 @@
 import { LIMITS, SOURCE_TYPES, type Brief } from '@tertius/core/schemas';
+import { readStartingPassage } from '@tertius/core/scripture';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useMemo } from 'react';
@@ -7,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { PassageSuggestions } from '@/components/study/PassageSuggestions';
 import { Card, Field, IconButton, Segments } from '@/components/ui';
 import { useDebounced } from '@/hooks/useDebounced';
-import { readStartingPassage } from '@/lib/sermons/startingPassage';
+import { oneLine } from '@/lib/oneLine';
 import { pickPassage } from '@/stores/passagePick';
 import { PassagePreview } from './PassagePreview';
 
@@ -65,10 +66,11 @@ export function StartingPoint() {
         limit={LIMITS.sourceText}
         error={refusal ?? cause}
         value={text}
-        onChangeText={setText}
         onBlur={onBlur}
         autoCorrect={!isPassage}
-        enterKeyHint="done"
+        multiline
+        {...oneLine(setText)}
+        inputClassName="min-h-[53px]"
         trailing={
           isPassage && (
             <IconButton

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { briefSchema, type Brief } from '@tertius/core/schemas';
+import { readStartingPassage } from '@tertius/core/scripture';
 import { useForm } from 'react-hook-form';
-import { readStartingPassage } from '@/lib/sermons/startingPassage';
 
 const formSchema = briefSchema.superRefine(({ sourceType, sourceText }, context) => {
   const passage = sourceType === 'passage' ? readStartingPassage(sourceText) : null;

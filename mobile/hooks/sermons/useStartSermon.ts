@@ -1,12 +1,11 @@
 import type { Brief, SectionKind } from '@tertius/core/schemas';
-import { formatReferences } from '@tertius/core/scripture';
+import { formatReferences, readStartingPassage } from '@tertius/core/scripture';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLibrary } from '@/hooks/library';
 import { useOnline } from '@/hooks/useOnline';
 import { newId } from '@/lib/ids';
-import { readStartingPassage } from '@/lib/sermons/startingPassage';
 import { toast } from '@/lib/toast';
 import { requestFirstDraft } from '@/stores/firstDraft';
 

@@ -11,6 +11,7 @@ import {
 import { isSermonChange } from '@tertius/core/sync';
 import { Shelf } from '@/services/storage/Shelf';
 import type { AccountStorage } from '@/services/storage/types';
+import { BriefBackup } from './BriefBackup';
 import { noticeSchema, type Notice } from './notices';
 import { Outbox } from './Outbox';
 import { changesTo, overlaySermon, overlayThread, overlayUser } from './overlay';
@@ -31,6 +32,7 @@ export class DeviceStore {
   readonly replica: Replica;
   readonly versions: RecentVersions;
   readonly notices: Shelf<Notice>;
+  readonly briefBackup: BriefBackup;
 
   constructor(
     private readonly storage: Omit<AccountStorage, 'watch'>,
@@ -40,6 +42,7 @@ export class DeviceStore {
     this.replica = new Replica(storage.rows);
     this.versions = new RecentVersions(storage.rows);
     this.notices = new Shelf(storage.values, 'notice:', noticeSchema);
+    this.briefBackup = new BriefBackup(storage.values);
   }
 
   syncedAt(): string | null {
