@@ -9,6 +9,12 @@ async function press(name, role = 'button') {
   await settle();
 }
 
+async function search(query) {
+  fireEvent.changeText(screen.getByLabelText('Search sermons'), query);
+  await settle(300);
+  await settle();
+}
+
 const harvest = () => sampleSermon({ title: 'Harvest', occasion: 'youth', targetLengthMin: 20 });
 
 test('a new account is invited to start its first sermon', async () => {
@@ -69,4 +75,13 @@ test('pulling down fetches what another device wrote, and says when it cannot', 
   await app.setOnline(false);
   pull();
   expect(await screen.findByText(/Couldn’t sync just now/)).toBeOnTheScreen();
+});
+
+test('matches by text stay mounted while the query grows', async () => {
+  const sections = [{}, { body: 'Beside still waters.' }];
+  await renderApp({ changes: [sampleSermon({ title: 'Harvest', sections })] });
+  await search('still');
+  const title = screen.getByText('Harvest');
+  await search('still waters');
+  expect(title).toBeOnTheScreen();
 });

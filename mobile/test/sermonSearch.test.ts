@@ -58,6 +58,8 @@ test.each([
   ['John 3:17–19', ['gospel']],
   ['john', ['gospel']],
   ['1 john', ['letter']],
+  ['1 Joh', ['letter']],
+  ['jo', []],
   ['John 4', []],
 ])('the passage search for %j', async (query, expected) => {
   const { find } = library([

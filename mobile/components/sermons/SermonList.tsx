@@ -39,7 +39,7 @@ export const SermonList = memo(function SermonList({ sermons, query }: SermonLis
     () => filterSermons(sermons, filter, hasQuery),
     [sermons, filter, hasQuery],
   );
-  const { matches, searching, failed } = useSermonSearch(shown, query);
+  const { matches, excerptQuery, searching, failed } = useSermonSearch(shown, query);
 
   const refresh = useMutation({
     mutationFn: () => library.sync(),
@@ -63,7 +63,7 @@ export const SermonList = memo(function SermonList({ sermons, query }: SermonLis
           <SermonRow
             sermon={sermon}
             caption={by && by !== matches[index - 1]?.by ? t(`search.${by}`) : undefined}
-            excerptFor={by === 'text' ? query : undefined}
+            excerptFor={by === 'text' ? excerptQuery : undefined}
             onMenu={setMenuFor}
             onDelete={setDeleting}
           />

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState, Screen } from '@/components/ui';
 import { useSermons } from '@/hooks/library';
+import { useResumePreaching } from '@/hooks/preach/useResumePreaching';
 import { useDebounced } from '@/hooks/useDebounced';
 import { filterSermons } from '@/lib/sermons/filters';
 import { ListHeader } from './ListHeader';
@@ -17,6 +18,7 @@ export function SermonListScreen() {
   const [typed, setTyped] = useState('');
   const query = useDebounced(typed.trim(), SEARCH_DELAY_MS);
   const count = useMemo(() => filterSermons(sermons ?? [], 'all').length, [sermons]);
+  useResumePreaching();
 
   return (
     <Screen lightStatusBar className="bg-list">

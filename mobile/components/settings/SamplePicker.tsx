@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { SermonSummary } from '@tertius/core/schemas';
-import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OptionRow, SearchField, Sheet, Text } from '@/components/ui';
 import { searchTitles } from '@/lib/sermons/titleSearch';
+import { updatedLabel } from '@/lib/sermons/updatedLabel';
 
 interface SamplePickerProps {
   open: boolean;
@@ -42,7 +42,7 @@ function Choices({ sermons, onPick }: Pick<SamplePickerProps, 'sermons' | 'onPic
           <OptionRow
             className="mx-5 mb-3"
             label={item.title}
-            hint={`${t(`common:occasion.${item.occasion}`)} · ${format(item.updatedAt, 'PP')}`}
+            hint={`${t(`common:occasion.${item.occasion}`)} · ${updatedLabel(item.updatedAt)}`}
             onPress={() => onPick(item.id)}
           />
         )}

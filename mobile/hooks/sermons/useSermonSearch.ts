@@ -20,15 +20,16 @@ export function useSermonSearch(sermons: readonly SermonSummary[], query: string
     [library, active],
   );
   const titles = useMemo(() => (query ? searchTitles(sermons, query) : []), [sermons, query]);
-  const [latest, setLatest] = useState<DeepResult>();
-  const deep = latest?.query === query ? latest : undefined;
+  // Kept until the next query has results, so that the rows don't unmount between keystrokes.
+  const [deep, setDeep] = useState<DeepResult>();
+  if (!active && deep) setDeep(undefined);
 
   useEffect(() => {
     if (!deepSearch) return;
     const search = new AbortController();
     const { signal } = search;
     const show = (state: DeepResult['state'], matches: Match[]) => {
-      if (!signal.aborted) startTransition(() => setLatest({ query, matches, state }));
+      if (!signal.aborted) startTransition(() => setDeep({ query, matches, state }));
     };
     deepSearch(sermons, query, { signal, onProgress: (found) => show('running', found) }).then(
       (found) => show('done', found),
@@ -51,6 +52,12 @@ export function useSermonSearch(sermons: readonly SermonSummary[], query: string
     ];
   }, [sermons, query, titles, deep]);
 
-  const state = query ? (deep?.state ?? 'running') : 'done';
-  return { matches, searching: state === 'running', failed: state === 'failed' };
+  const state = deep?.query === query ? deep.state : 'running';
+  return {
+    matches,
+    /** The query that produced the matches by text. It lags behind `query` during a search. */
+    excerptQuery: deep?.query,
+    searching: active && state === 'running',
+    failed: state === 'failed',
+  };
 }

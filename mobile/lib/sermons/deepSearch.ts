@@ -1,6 +1,6 @@
 import type { SermonSummary, SermonDoc } from '@tertius/core/schemas';
 import { liveSections } from '@tertius/core/sermon';
-import { onPassage } from './passageSearch';
+import { createPassageFilter } from './passageSearch';
 import { fold, hasWord, wordsOf } from './words';
 
 /** How long the search may hold the thread before a keystroke gets its turn. */
@@ -54,7 +54,7 @@ export function createDeepSearch(read: (id: string) => Promise<SermonDoc | null>
   return async (sermons: readonly SermonSummary[], query: string, { signal, onProgress }: Run) => {
     const words = wordsOf(query);
     if (words.length === 0) return [];
-    const isOnPassage = onPassage(query);
+    const isOnPassage = createPassageFilter(query);
     const found: Match[] = [];
     const others: SermonSummary[] = [];
     // Held back until the end, so that results on screen only ever grow downwards.

@@ -1,13 +1,23 @@
 import type { PassageRef, SermonSummary } from '@tertius/core/schemas';
-import { overlaps, passagesOf } from '@tertius/core/scripture';
+import { BOOKS, overlaps, passagesOf } from '@tertius/core/scripture';
 
-/** A test for sermons on the verses, or anywhere in the book, that a query names. */
-export function onPassage(query: string): (sermon: SermonSummary) => boolean {
-  const wanted = passagesOf(query);
-  const book = passagesOf(`${query} 1`)[0]?.book;
-  if (wanted.length === 0 && !book) return () => false;
+const MIN_BOOK_PREFIX_LENGTH = 3;
 
-  const matches = (own: PassageRef) =>
-    wanted.length > 0 ? wanted.some((reference) => overlaps(reference, own)) : own.book === book;
-  return (sermon) => passagesOf(sermon.passages).some(matches);
+function findBookNames(prefix: string): string[] {
+  if (prefix.length < MIN_BOOK_PREFIX_LENGTH) return [];
+  const names = BOOKS.map(({ name }) => name);
+  return names.filter((name) => name.toLowerCase().startsWith(prefix.toLowerCase()));
+}
+
+/** Returns a predicate for sermons on the verses, or anywhere in the book, that `query` names. */
+export function createPassageFilter(query: string): (sermon: SermonSummary) => boolean {
+  // Parsing a reference is too slow to run on every keystroke of a plain-text query.
+  const references = /\d/.test(query) ? passagesOf(query) : [];
+  const bookNames = findBookNames(query);
+  if (references.length === 0 && bookNames.length === 0) return () => false;
+
+  const matchesQuery = (passage: PassageRef) =>
+    bookNames.includes(passage.book) ||
+    references.some((reference) => overlaps(reference, passage));
+  return (sermon) => passagesOf(sermon.passages).some(matchesQuery);
 }

@@ -25,10 +25,11 @@ export function hasWord(folded: string, word: string) {
 /** The stretch of a text that holds the most of these words, closest together. */
 export function excerptOf(text: string, words: readonly string[]) {
   const pieces = text.replace(/[*>]/g, '').split(/\s+/);
-  const hits = pieces.flatMap((piece, index) => {
-    const folded = fold(piece);
-    return words.filter((word) => hasWord(folded, word)).map((word) => ({ word, index }));
-  });
+  // One `fold` for the whole text: on Hermes, each `normalize` is a call into the platform.
+  const foldedPieces = fold(pieces.join(' ')).split(' ');
+  const hits = foldedPieces.flatMap((piece, index) =>
+    words.filter((word) => hasWord(piece, word)).map((word) => ({ word, index })),
+  );
 
   let best = { index: 0, score: 0 };
   hits.forEach(({ index }, position) => {
