@@ -45,6 +45,7 @@ const FORMS = [
   'Verse 28 of Romans 8 says, “WORDS.”',
   'We are in Romans 8. Paul is sure of it. “WORDS” (v. 28).',
   'We are in Romans 8:18-39.\n\nLook at verse 28: “WORDS.”',
+  'Romans 1:16 sets the theme. Later, “WORDS.” (Chap. viii. 28.)',
   'Romans 1:16 sets the theme. Later, “WORDS” (8:28).',
   'Mother said, “Never forget, ‘WORDS’ (Romans 8:28), and eat your greens.”',
   'Mother said, "Never forget, "WORDS" (Romans 8:28), and eat your greens."',

@@ -74,6 +74,8 @@ describe('a typed reference', () => {
     ['2 Ti 3:16', '2 Timothy 3:16'],
     ['Ti 2:11', 'Titus 2:11'],
     ['1 Jno. ii. 1', '1 John 2:1'],
+    ['Rv 21 and Psalm 23', 'Revelation 21; Psalm 23'],
+    ['Ex., chapter 34:21', 'Exodus 34:21'],
     ['Math 13:13', 'Matthew 13:13'],
     ['St.John 3:16', 'John 3:16'],
     ['The Revelation of St. John 1:8', 'Revelation 1:8'],

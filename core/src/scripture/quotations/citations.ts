@@ -21,7 +21,7 @@ interface Context {
 }
 
 const BOOKLESS =
-  /\b(?:vv?|vss?|ver|verses?|ch(?:ap(?:ter)?)?)\.? {0,2}\d|\((?=\d{1,3}:\d[\d\s,:;ab-]{0,20}\))/gi;
+  /\b(?:vv?|vss?|ver|verses?|ch(?:ap(?:ter)?)?)\.? {0,2}\d|\bch(?:ap(?:ter)?)?\.? [ivxlc]{1,8}\. ?\d|\((?=\d{1,3}:\d[\d\s,:;ab-]{0,20}\))/gi;
 const LISTED = /^\.? ?(?:[;,&]|[;,]? ?and|; (?:cf\.|see(?: also)?)) ?$/;
 const OF_A_SONG = /^ of (?:the|that|this|our) (?:\w+ )?(?:hymn|song|carol|poem|anthem)/;
 export const REFERENCES_RECALLED = 6;

@@ -4,7 +4,7 @@ import { BOOKS, type Book } from '../books';
 
 const ORDINALS = [/^(1|1st|i|first)$/i, /^(2|2n?d|ii|second)$/i, /^(3|3r?d|iii|third)$/i];
 const REMEMBERED_NAMES = 5000;
-/** Names that the parser lacks, each mapped to one that it recognises. */
+/** "Psalm" and the names that the parser lacks, each mapped to a standard id. */
 const ALIASES = new Map(
   Object.entries({
     apoc: 'rev',
@@ -16,6 +16,7 @@ const ALIASES = new Map(
     math: 'matt',
     ml: 'mal',
     provs: 'prov',
+    psalm: 'ps',
     saml: 'sam',
     solomon: 'song',
   }),
@@ -25,6 +26,15 @@ let parser: bcv_parser | undefined;
 const families = new Map<string, Book[]>();
 
 const withoutNumber = (osis: string) => osis.replace(/^\d/, '');
+const getBaseName = (book: Book) => book.name.replace(/^\d /, '').toLowerCase();
+
+/** Full names and standard ids need no parser, whose first use is slow. */
+function findBooks(name: string): Book[] {
+  const books = BOOKS.filter(
+    (book) => getBaseName(book) === name || withoutNumber(book.osis).toLowerCase() === name,
+  );
+  return books.length > 0 ? books : askParser(name);
+}
 
 /**
  * The parser knows hundreds of abbreviations and misspellings. It is asked about names only,
@@ -42,15 +52,14 @@ function askParser(name: string): Book[] {
   }
   if (baseIds.size > 0) return BOOKS.filter(({ osis }) => baseIds.has(withoutNumber(osis)));
   // The parser knows only the usual places to cut a name short.
-  const fullName = (book: Book) => book.name.replace(/^\d /, '').toLowerCase();
-  return name.length > 3 ? BOOKS.filter((book) => fullName(book).startsWith(name)) : [];
+  return name.length > 3 ? BOOKS.filter((book) => getBaseName(book).startsWith(name)) : [];
 }
 
 /** Every book that goes by a name: one for "Rom", two for "Kings", four for "Jn". */
 export function booksCalled(name: string): Book[] {
   const key = name.toLowerCase();
   if (families.size > REMEMBERED_NAMES) families.clear();
-  const family = families.get(key) ?? askParser(ALIASES.get(key) ?? key);
+  const family = families.get(key) ?? findBooks(ALIASES.get(key) ?? key);
   families.set(key, family);
   return family;
 }

@@ -16,7 +16,7 @@ const SAINT = String.raw`(?:(?:st|saint)\.? |st\.)?`;
 const NAME = String.raw`${SAINT}(songs? of (?:songs?|sol[a-z]*)|s\.? of s(?:ol)?|acts of the apostles|[a-z]{2,16})`;
 /** The author in a full title is not a book of its own. */
 const AUTHOR = String.raw`(?:(?<=revelation) of ${SAINT}john(?: the divine)?|(?<=lamentations) of jeremiah)?`;
-const NUMBER_AHEAD = String.raw`(?= {0,3}\d|\b,? {0,3}(?:ch[a-z]{0,6}|v[a-z]{0,5})[.:]? {0,2}(?:\d|[ivxlc]{1,8}\b)|(?: {1,3}|\b)[ivxlc]{1,8}\b| (?:ch|v)[a-z]{0,6}\.? ?\d)`;
+const NUMBER_AHEAD = String.raw`(?= {0,3}\d|(?:\b|,) {0,3}(?:ch[a-z]{0,6}|v[a-z]{0,5})[.:]? {0,2}(?:\d|[ivxlc]{1,8}\b)|(?: {1,3}|\b)[ivxlc]{1,8}\b| (?:ch|v)[a-z]{0,6}\.? ?\d)`;
 // Old sermons print "Galatians, vi. 2".
 const OLD_COMMA = String.raw`,(?= [ivxlc]{1,8}[.,] ?\d)`;
 const IN_PROSE = new RegExp(

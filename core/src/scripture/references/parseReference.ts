@@ -12,7 +12,7 @@ export type ParsedReference =
 const MAX_CHARACTERS = 2000;
 const HOW_TO = 'Give a book, chapter and verse, such as John 3:16';
 const VERSION_LABEL = new RegExp(
-  String.raw`(?: ?- ?)?(\d|\b)${VERSION}(?![a-z]|\.? ?\d+\b(?! ?[a-z]{2}))`,
+  String.raw`(?: ?- ?)?(\d|\b)${VERSION}(?![a-z]|\.? ?\d+\b(?! ?(?!and|to|thr|v)[a-z]{2}))`,
   'gi',
 );
 const FULL_TITLE = /\b(?:gospel|book|epistle|letter) (?:of|according to|to) (?:the )?|^ ?the /gi;
