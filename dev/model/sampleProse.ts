@@ -1,8 +1,10 @@
-import { countWords } from '@tertius/core/text';
+import { countWords, shorten } from '@tertius/core/text';
 import type { Reading, Verse } from './readPrompt';
 import { FALLBACK_VERSE, HOPEFUL, inTurn, LABEL, OPENINGS, PARAGRAPHS, PROMPTS } from './stock';
 
-const NOTE_WORDS = 60;
+const NOTE_WORDS = 50;
+const MAX_NOTE_CHARACTERS = 500;
+const ANSWER_DISCLAIMER = 'A real model would answer your question from these words.';
 
 export function versesOf(reading: Reading, ...tags: string[]): Verse[] {
   const verses = reading.verses(...tags);
@@ -47,9 +49,25 @@ function toLength(start: string[], verses: Verse[], from: number, words: number)
 
 const wordsAsked = (reading: Reading) => Number(reading.asked(/Write about (\d+) words/));
 
+/** The first whole sentences of the notes, without the labels and block quotes of a Passage Q&A. */
+function excerptNotes(notes: string): string {
+  const sentences = notes
+    .replace(/^>.*|^[QA]: /gm, '')
+    .replaceAll(LABEL, '')
+    .replaceAll(ANSWER_DISCLAIMER, '')
+    .split(/(?<=[.?!]) +(?=[A-Z])|\n/)
+    .map((sentence) => sentence.trim())
+    .filter(Boolean);
+  const excerpt: string[] = [];
+  for (const sentence of sentences) {
+    if (countWords(excerpt.join(' ')) >= NOTE_WORDS) break;
+    excerpt.push(sentence);
+  }
+  return shorten(excerpt.join(' '), MAX_NOTE_CHARACTERS);
+}
+
 function ownMaterial(reading: Reading): string[] {
-  const notes = reading.tag('notes').split(/\s+/).slice(0, NOTE_WORDS).join(' ');
-  return [notes, PROMPTS[reading.occasion] ?? ''];
+  return [excerptNotes(reading.tag('notes')), PROMPTS[reading.occasion] ?? ''];
 }
 
 export function sectionBody(reading: Reading, lengthFactor: number): string {
@@ -89,10 +107,7 @@ export function revisedBody(reading: Reading): string {
 }
 
 export function answerAbout(verses: Verse[], question: string): string {
-  const start = [
-    `${LABEL} A real model would answer your question from these words.`,
-    `{{${inTurn(verses, 0).reference}}}`,
-  ];
+  const start = [`${LABEL} ${ANSWER_DISCLAIMER}`, `{{${inTurn(verses, 0).reference}}}`];
   return [...start, paragraphsOn(verses, question.length).next().value].join('\n\n');
 }
 

@@ -159,3 +159,12 @@ test('a sermon has one introduction, however many the plan names', async () => {
     ...Array(8).fill('point'),
   ]);
 });
+
+test('the sample model turns Passage Q&A notes into plain sentences', async () => {
+  const notes =
+    'Q: Why did he weep?\nA: He loved them.\n\n> “Jesus wept.” (John 11:35)\n\nHe still does.';
+  const writer = await startWithDraft({ sermon: { notes } });
+  expect(writer.sections()[1].body.split('\n\n')).toContain(
+    'Why did he weep? He loved them. He still does.',
+  );
+});

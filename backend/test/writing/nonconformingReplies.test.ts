@@ -60,3 +60,10 @@ test('a plan without texts takes its passages from verses given as a string', as
   await writer.say();
   expect(writer.doc.sermon.passages).toBe('John 11:35');
 });
+
+test('an entry with an unknown key and no heading is invalid', async () => {
+  const turnReply = edits({ write: [{ key: 'point 1', direction: 'Warmer.' }] });
+  await expect(rewriteSection(turnReply, turnReply)).rejects.toMatchObject({
+    code: 'invalid_draft',
+  });
+});

@@ -45,8 +45,8 @@ export async function draftSermon(job: Job, input: SermonInput): Promise<SermonR
   };
 
   const changes = isFirst ? describeFirstDraft(after) : describeChanges(before, after);
-  const closing = changes ?? describeNoChange(after);
-  transcript.addPart().finish(`*${closing}*`);
+  const closing = `*${changes ?? describeNoChange(after)}*`;
+  transcript.addPart().finish(closing);
   return {
     content: transcript.content(),
     summary: `${note}\n\n${closing}`,

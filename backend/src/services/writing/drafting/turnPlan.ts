@@ -26,6 +26,10 @@ function faultIn(doc: SermonDoc, edits: Edits): string | undefined {
   const repeated = repeatedKey(doc, edits);
   if (repeated) return `The key ${repeated} is given twice.`;
   const plan = applyEdits(doc, edits);
+  // An entry with a mistyped key would otherwise become a new, untitled section.
+  const storedIds = new Set(doc.sections.map(({ id }) => id));
+  if (plan.sections.some(({ id, heading }) => !storedIds.has(id) && !heading))
+    return 'Each entry of "write" needs a key from the draft, or a heading if it is new.';
   if (plan.sections.every(({ kind }) => kind === 'title')) return 'No section is left.';
   if (plan.sections.length > LIMITS.sections)
     return `A sermon may have at most ${LIMITS.sections} sections.`;
