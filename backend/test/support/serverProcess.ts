@@ -3,11 +3,17 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { STAND_IN_SETTINGS } from '../../../dev/settings';
+import manifest from '../../../package.json';
 
 const MAIN = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
+/** The arguments between `node` and the entry point in `npm start`. */
+const NODE_ARGUMENTS = manifest.scripts.start.split(' ').slice(1, -1);
 
 /** The production server as a process of its own, which can be killed or measured. */
-export async function startServerProcess(settings: Record<string, string>) {
+export async function startServerProcess(
+  settings: Record<string, string>,
+  extraNodeArguments: string[] = [],
+) {
   const env = {
     ...STAND_IN_SETTINGS.model,
     ...STAND_IN_SETTINGS.mail,
@@ -15,7 +21,7 @@ export async function startServerProcess(settings: Record<string, string>) {
     PORT: '0',
     LOG_LEVEL: 'info',
   };
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN], {
+  const child = spawn(process.execPath, [...NODE_ARGUMENTS, ...extraNodeArguments, MAIN], {
     env: { ...process.env, ...env, ...settings },
     // Away from the root, so that a developer's .env is not read.
     cwd: import.meta.dirname,
