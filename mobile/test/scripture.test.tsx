@@ -110,6 +110,23 @@ test('text that cannot be edited explains its marker and offers no mend', async 
   expect(button(/Change reference|Use KJV/)).toBeNull();
 });
 
+test('a marker in text that cannot be edited offers to copy the KJV wording', async () => {
+  await show(<Prose text="“Thou shalt steal.” (Exodus 20:15)" />);
+  await press(link('Verify Exodus 20:15'));
+  await press(button('Copy Exodus 20:15'));
+  expect(Clipboard.setStringAsync).toHaveBeenLastCalledWith(
+    '“Thou shalt not steal.” (Exodus 20:15, KJV)',
+  );
+});
+
+test.each([
+  [8, '1\u00a0John\u00a04:8'],
+  [40, '1 John 4:8'],
+])('at font size %d, a reference is spaced as %j', async (fontSize, expected) => {
+  await show(<Prose text="See 1 John 4:8." fontSize={fontSize} />);
+  expect(link('1 John 4:8').props.children).toBe(expected);
+});
+
 test('a stream checks each paragraph once, and never half of one', async () => {
   const paragraphs = [
     'One, “Jesus cried” (John 11:35).\n\n',

@@ -1,6 +1,5 @@
 import { useDeferredValue, useRef } from 'react';
 import { View, type TextInput } from 'react-native';
-import { KeyboardAvoider } from '@/components/ui';
 import { Composer } from './Composer';
 import { Starters, type Starter } from './Starters';
 import { Thread, type ThreadProps } from './Thread';
@@ -12,36 +11,43 @@ interface ChatProps extends ThreadProps {
   starters: Starter[];
 }
 
-/** A thread over its composer. */
+/** A thread over its composer. The screen wraps it in a KeyboardAvoider. */
 export function Chat({ inputLabel, placeholder, starters, children, ...thread }: ChatProps) {
   const { conversation } = thread;
   const input = useRef<TextInput>(null);
-  const idle = useDeferredValue(!conversation.busy) && !conversation.busy;
+  const idle = !conversation.busy;
   const fresh = conversation.turns.every(({ words }) => words === null);
 
-  function pick(words: string) {
+  function fillComposer(words: string) {
     conversation.fill(words);
     input.current?.focus();
   }
 
+  // Send and Stop update the composer and the caption first. The thread renders at a lower priority.
+  const threadElement = useDeferredValue(
+    !conversation.loading && (
+      <Thread {...thread}>
+        {idle && children}
+        {idle && fresh && starters.length > 0 && (
+          <Starters
+            starters={starters}
+            compact={conversation.turns.length > 0}
+            onPick={fillComposer}
+          />
+        )}
+      </Thread>
+    ),
+  );
+
   return (
-    <KeyboardAvoider>
-      {conversation.loading ? (
-        <View className="flex-1" />
-      ) : (
-        <Thread {...thread}>
-          {idle && children}
-          {idle && fresh && starters.length > 0 && (
-            <Starters starters={starters} compact={conversation.turns.length > 0} onPick={pick} />
-          )}
-        </Thread>
-      )}
+    <>
+      <View className="flex-1">{threadElement}</View>
       <Composer
         ref={input}
         conversation={conversation}
         label={inputLabel}
         placeholder={placeholder}
       />
-    </KeyboardAvoider>
+    </>
   );
 }

@@ -1,10 +1,11 @@
 import { LIMITS } from '@tertius/core/schemas';
 import { countCharacters } from '@tertius/core/text';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useEffect, useState, type Ref } from 'react';
+import { useDeferredValue, useEffect, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Column, IconButton, Tappable, Text, TextArea } from '@/components/ui';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import { useUnsentText, type Conversation } from '@/hooks/assistant';
 import { classNames } from '@/lib/classNames';
 import { isSendKey } from '@/lib/isSendKey';
@@ -31,7 +32,7 @@ function Note({ used }: { used: number }) {
     );
   }
   return (
-    <Text maxFontSizeMultiplier={1.3} className="text-center text-xs text-muted">
+    <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} className="text-center text-xs text-muted">
       {used >= COUNT_FROM ? t('common:counter', { used, limit }) : t('disclaimer')}
     </Text>
   );
@@ -52,7 +53,9 @@ function StopButton({ onPress }: { onPress: () => void }) {
       className="flex-row items-center gap-2 rounded-full bg-ink px-4 opacity-100"
     >
       <View className="h-3 w-3 rounded-[3px] bg-card" />
-      <Text className="text-sm font-semibold text-card">{t('stop')}</Text>
+      <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} className="text-sm font-semibold text-card">
+        {t('stop')}
+      </Text>
     </Tappable>
   );
 }
@@ -64,12 +67,13 @@ export function Composer({ conversation, label, placeholder, ref }: ComposerProp
   const used = countCharacters(text);
   const tooLong = used > LIMITS.message;
   const offline = blocked === 'offline';
+  const showsNotice = useDeferredValue(!busy);
   const canSend = text.trim() !== '' && !tooLong && !offline;
 
   return (
     <View className="border-t border-line bg-card">
       <Column className="gap-2 px-4 pb-2 pt-3">
-        {!busy && <AssistantNotice blocked={blocked} error={refusal} />}
+        {showsNotice && <AssistantNotice blocked={blocked} error={refusal} />}
         <View
           className={classNames(
             'flex-row items-end gap-1 rounded-[28px] border bg-page p-1',

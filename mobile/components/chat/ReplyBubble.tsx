@@ -39,7 +39,7 @@ export function ReplyBubble({
 
   const gist = folds && !streaming ? gistOf(turn) : null;
   const shown = open ? turn.content : (gist ?? turn.content);
-  // Stop and the fold answer at once, and the text follows when it has been drawn.
+  // The toggle responds at once, and thousands of words render at a lower priority.
   const ended = useDeferredValue(streaming ? undefined : shown);
   if (ended === '') return null;
 

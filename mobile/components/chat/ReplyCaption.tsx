@@ -2,18 +2,24 @@ import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { Text } from '@/components/ui';
 import type { Turn } from '@/hooks/assistant';
-import { isUnderWay, useLiveTexts } from '@/stores/replies';
+import { isUnderWay, useLiveTexts, useRequests } from '@/stores/replies';
 
 /** One quiet line on how a reply stands. */
 export function ReplyCaption({ turn, requestKey }: { turn: Turn; requestKey: string }) {
   const { t } = useTranslation('chat');
+  // `turn` comes from a deferred render, so a running request's status is read from the store.
+  const status = useRequests(({ [requestKey]: request }) =>
+    isUnderWay(turn) && request?.requestId === turn.requestId && request.status !== 'refused'
+      ? request.status
+      : turn.status,
+  );
   const {
     reconnecting,
     written = 0,
     total = 0,
   } = useLiveTexts(
     useShallow((texts) => {
-      const live = isUnderWay(turn) ? texts[requestKey] : undefined;
+      const live = isUnderWay({ status }) ? texts[requestKey] : undefined;
       return { ...live?.progress, reconnecting: live?.reconnecting };
     }),
   );
@@ -21,7 +27,7 @@ export function ReplyCaption({ turn, requestKey }: { turn: Turn; requestKey: str
   function caption() {
     if (reconnecting) return t('status.reconnecting');
     if (turn.undo === 'undone') return t('status.undone');
-    if (total < 2) return t(`status.${turn.status}`);
+    if (total < 2) return t(`status.${status}`);
     if (written === 0) return t('status.starting', { total });
     return written < total ? t('status.progress', { written, total }) : t('status.finishing');
   }

@@ -1,22 +1,22 @@
 import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui';
-import { useUndo, type Turn } from '@/hooks/assistant';
+import { useRequestsLeft, useUndo, type Turn } from '@/hooks/assistant';
 import { useOnline } from '@/hooks/useOnline';
 import { classNames } from '@/lib/classNames';
 import { isUnderWay } from '@/stores/replies';
 import { AssistantMark } from './AssistantMark';
-import { copyMessage, plainReply } from './copyMessage';
+import { copyReply } from './copyReply';
 import { ReplyAction } from './ReplyAction';
 import { ReplyCaption } from './ReplyCaption';
 
 interface ReplyFooterProps {
   turn: Turn;
   requestKey: string;
+  passages: string | null;
   busy: boolean;
   /** Given to the last turn only. */
   onRetry?: () => void;
@@ -35,13 +35,26 @@ function UndoAction({ requestId, disabled }: { requestId: string; disabled: bool
   );
 }
 
-export function ReplyFooter({ turn, requestKey, busy, onRetry }: ReplyFooterProps) {
-  const { t } = useTranslation(['chat', 'common']);
+function RetryButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
   const online = useOnline();
-  // The caption answers Stop at once; the buttons can wait a frame.
-  const over = useDeferredValue(!isUnderWay(turn));
-  const canRetry =
-    over && onRetry !== undefined && (turn.status === 'failed' || turn.status === 'stopped');
+  const requestsLeft = useRequestsLeft();
+  return (
+    <Button
+      label={t('retry')}
+      icon={RotateCw}
+      variant="tinted"
+      size="sm"
+      disabled={!online || requestsLeft === 0}
+      onPress={onPress}
+    />
+  );
+}
+
+export function ReplyFooter({ turn, requestKey, passages, busy, onRetry }: ReplyFooterProps) {
+  const { t } = useTranslation('chat');
+  const online = useOnline();
+  const canRetry = onRetry !== undefined && (turn.status === 'failed' || turn.status === 'stopped');
   return (
     <View
       className={classNames('min-h-11 flex-row flex-wrap items-center gap-x-1', canRetry && 'mt-2')}
@@ -53,24 +66,14 @@ export function ReplyFooter({ turn, requestKey, busy, onRetry }: ReplyFooterProp
       {turn.undo === 'available' && (
         <UndoAction requestId={turn.requestId} disabled={busy || !online} />
       )}
-      {over && turn.content !== '' && (
+      {!isUnderWay(turn) && turn.content !== '' && (
         <ReplyAction
           icon={Copy}
           label={t('copy')}
-          onPress={() => void copyMessage(plainReply(turn.content))}
+          onPress={() => void copyReply(turn.content, passages)}
         />
       )}
-      {canRetry && (
-        <Button
-          label={t('common:retry')}
-          icon={RotateCw}
-          variant="tinted"
-          size="sm"
-
-          disabled={!online}
-          onPress={onRetry}
-        />
-      )}
+      {canRetry && <RetryButton onPress={onRetry} />}
     </View>
   );
 }

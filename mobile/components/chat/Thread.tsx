@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { Button, Column, IconButton } from '@/components/ui';
 import { SHADOWS } from '@/constants/theme';
 import type { Conversation } from '@/hooks/assistant';
@@ -10,6 +10,9 @@ import { useFollowEnd } from './useFollowEnd';
 
 /** A virtual list would guess the heights of replies many screens long, and jump as it learnt them. */
 const TURNS_A_PAGE = 10;
+
+/** Android ignores `interactive`, and a browser applies `on-drag` to programmatic scrolls too. */
+const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'interactive', android: 'on-drag' } as const);
 
 export interface ThreadProps {
   conversation: Conversation;
@@ -23,7 +26,9 @@ export interface ThreadProps {
 export function Thread({ conversation, passages, folds = false, header, children }: ThreadProps) {
   const { t } = useTranslation('chat');
   const { key, turns, busy, ask } = conversation;
-  const { following, holdPlace, goToEnd, scrollProps } = useFollowEnd(turns.length > 0);
+  const { awayFromEnd, pauseFollowing, scrollToOffset, scrollToEnd, scrollProps } = useFollowEnd(
+    turns.length > 0,
+  );
   const [hidden, setHidden] = useState(Math.max(turns.length - TURNS_A_PAGE, 0));
   const last = turns.at(-1);
 
@@ -31,26 +36,26 @@ export function Thread({ conversation, passages, folds = false, header, children
   const begun = last !== undefined;
   const sending = last?.status === 'sending';
   useEffect(() => {
-    if (begun) goToEnd();
-  }, [begun, goToEnd]);
+    if (begun) scrollToEnd();
+  }, [begun, scrollToEnd]);
   useEffect(() => {
-    if (sending) goToEnd();
-  }, [sending, goToEnd]);
+    if (sending) scrollToEnd();
+  }, [sending, scrollToEnd]);
 
   function showEarlier() {
-    holdPlace();
+    pauseFollowing();
     setHidden(Math.max(hidden - TURNS_A_PAGE, 0));
   }
 
   return (
-    <View className="flex-1">
+    <>
       <ScrollView
         {...scrollProps}
         role="region"
         aria-label={t('thread')}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       >
         <Column className="gap-3 p-4">
           {header}
@@ -64,25 +69,26 @@ export function Thread({ conversation, passages, folds = false, header, children
               requestKey={key}
               passages={passages}
               folds={folds}
-              holdPlace={holdPlace}
+              onToggle={pauseFollowing}
+              onCollapsed={scrollToOffset}
               busy={busy && turn.undo === 'available'}
-              reading={turn === last && !following}
+              reading={turn === last && awayFromEnd}
               onRetry={turn === last ? () => ask(turn.words) : undefined}
             />
           ))}
           {children}
         </Column>
       </ScrollView>
-      {!following && last && (
+      {awayFromEnd && last && (
         <View className="absolute bottom-3 self-center rounded-full" style={SHADOWS.floating}>
           <IconButton
             icon={ArrowDown}
             label={t('toLatest')}
             className="border border-line bg-card"
-            onPress={goToEnd}
+            onPress={scrollToEnd}
           />
         </View>
       )}
-    </View>
+    </>
   );
 }

@@ -6,8 +6,10 @@ import { ReplyBubble, type ReplyBubbleProps } from './ReplyBubble';
 import { ReplyFooter } from './ReplyFooter';
 
 interface TurnViewProps extends Omit<ReplyBubbleProps, 'onToggle'> {
-  /** Keeps the reader where they are, or at the offset given, while this turn changes height. */
-  holdPlace: (offset?: number) => void;
+  /** Called before the reply expands or collapses. */
+  onToggle: () => void;
+  /** Called with this turn's offset in the thread once its reply has collapsed. */
+  onCollapsed: (offset: number) => void;
   busy: boolean;
   onRetry?: () => void;
 }
@@ -16,21 +18,22 @@ interface TurnViewProps extends Omit<ReplyBubbleProps, 'onToggle'> {
 export const TurnView = memo(function TurnView({
   busy,
   onRetry,
-  holdPlace,
+  onToggle,
+  onCollapsed,
   ...bubble
 }: TurnViewProps) {
-  const { turn, requestKey } = bubble;
-  const folding = useRef(false);
+  const { turn, requestKey, passages } = bubble;
+  const collapsing = useRef(false);
 
-  function onToggle(open: boolean) {
-    folding.current = !open;
-    if (open) holdPlace();
+  function handleToggle(expanded: boolean) {
+    collapsing.current = !expanded;
+    onToggle();
   }
 
-  // Folding takes away many screens above the button, which would throw the reader far down.
+  // Collapsing removes many screens of text above the button, so the scroll offset needs a reset.
   function onLayout({ nativeEvent }: LayoutChangeEvent) {
-    if (folding.current) holdPlace(nativeEvent.layout.y);
-    folding.current = false;
+    if (collapsing.current) onCollapsed(nativeEvent.layout.y);
+    collapsing.current = false;
   }
 
   return (
@@ -44,12 +47,18 @@ export const TurnView = memo(function TurnView({
       )}
       <View>
         <View className="gap-2">
-          <ReplyBubble {...bubble} onToggle={onToggle} />
+          <ReplyBubble {...bubble} onToggle={handleToggle} />
           {turn.status === 'failed' && turn.error && (
             <Alert tone="danger" message={turn.error.message} />
           )}
         </View>
-        <ReplyFooter turn={turn} requestKey={requestKey} busy={busy} onRetry={onRetry} />
+        <ReplyFooter
+          turn={turn}
+          requestKey={requestKey}
+          passages={passages}
+          busy={busy}
+          onRetry={onRetry}
+        />
       </View>
     </View>
   );

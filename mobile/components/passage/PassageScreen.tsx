@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import BookX from 'lucide-react-native/icons/book-x';
 import { useTranslation } from 'react-i18next';
 import { AssistantMark } from '@/components/chat/AssistantMark';
-import { Button, EmptyState, Screen, ScreenHeader } from '@/components/ui';
+import { Button, EmptyState, KeyboardAvoider, Screen, ScreenHeader } from '@/components/ui';
 import { PassageChat } from './PassageChat';
 
 export function PassageScreen() {
@@ -21,7 +21,9 @@ export function PassageScreen() {
         subtitle={reference && t('passage.title')}
       />
       {reference ? (
-        <PassageChat key={ref} reference={reference} />
+        <KeyboardAvoider>
+          <PassageChat key={ref} reference={reference} />
+        </KeyboardAvoider>
       ) : (
         <EmptyState
           icon={BookX}

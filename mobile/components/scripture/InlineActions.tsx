@@ -1,17 +1,27 @@
 import type { KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Text as Span } from 'react-native';
+import { PixelRatio, Platform, Text as Span } from 'react-native';
 
 interface ReferenceLinkProps {
   className: string;
+  fontSize: number;
   children: string;
   onPress: () => void;
 }
 
 const IN_BROWSER = Platform.OS === 'web';
 
+/** Above this font size, a long reference is wider than a phone and has to wrap. */
+const MAX_UNBROKEN_FONT_SIZE = 22;
+
+/** Joins "1 John 4:8" with no-break spaces. A list of references still wraps at its punctuation. */
+const preventLineBreaks = (reference: string) =>
+  reference.replace(/([\w.]) (?=\d)|(\d) /g, '$1$2\u00a0');
+
 /** Not a button, because a browser would break the line between a button and its opening bracket. */
-export function ReferenceLink({ className, children, onPress }: ReferenceLinkProps) {
+export function ReferenceLink({ className, fontSize, children, onPress }: ReferenceLinkProps) {
+  const fitsOneLine = fontSize * PixelRatio.getFontScale() <= MAX_UNBROKEN_FONT_SIZE;
+
   function onKeyDown(event: KeyboardEvent) {
     if (event.key !== 'Enter') return;
     event.preventDefault();
@@ -24,7 +34,7 @@ export function ReferenceLink({ className, children, onPress }: ReferenceLinkPro
       {...(IN_BROWSER && { onKeyDown })}
       className={`text-primary-strong underline ${className}`}
     >
-      {children}
+      {fitsOneLine ? preventLineBreaks(children) : children}
     </Span>
   );
 }

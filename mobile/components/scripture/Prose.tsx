@@ -1,7 +1,8 @@
 import { createRunSplitter, type Run } from '@tertius/core/scripture';
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { ProseRun, type RunSettings } from './ProseRun';
+import { FinishedRuns, getParagraphGap } from './FinishedRuns';
+import { ProseRun } from './ProseRun';
 import { useFindingSheet } from './useFindingSheet';
 
 interface ProseProps {
@@ -16,22 +17,6 @@ interface ProseProps {
   streaming?: boolean;
 }
 
-const gapAt = (fontSize: number) => ({ gap: fontSize * 0.75 });
-
-/** A view of their own spares the finished paragraphs from being rendered or laid out for each new word. */
-const FinishedRuns = memo(function FinishedRuns({
-  runs,
-  ...settings
-}: RunSettings & { runs: readonly Run[] }) {
-  return (
-    <View collapsable={false} style={gapAt(settings.fontSize)}>
-      {runs.map((run, i) => (
-        <ProseRun key={i} run={run} {...settings} />
-      ))}
-    </View>
-  );
-});
-
 /** A body of light Markdown, with references that open their text and a marker on whatever is not KJV. */
 export function Prose({
   text,
@@ -42,13 +27,16 @@ export function Prose({
   streaming = false,
 }: ProseProps) {
   const [split] = useState(createRunSplitter);
+  const [mountedStreaming] = useState(streaming);
   const { finished, last } = useMemo(() => split(text), [split, text]);
   const { show, sheet } = useFindingSheet(text, onMend);
   const settings = { serif: variant === 'reading', fontSize, passages, onShow: show };
   return (
     <View>
-      <View style={gapAt(fontSize)}>
-        {finished.length > 0 && <FinishedRuns runs={finished} {...settings} />}
+      <View style={getParagraphGap(fontSize)}>
+        {finished.length > 0 && (
+          <FinishedRuns runs={finished} skipOffscreen={mountedStreaming} {...settings} />
+        )}
         <ProseRun run={last} unfinished={streaming} {...settings} />
       </View>
       {sheet}

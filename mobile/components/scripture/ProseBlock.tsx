@@ -46,7 +46,11 @@ function Words({ block, source, checks, serif, fontSize, onPress }: ProseBlockPr
     return (
       <Fragment key={span.start}>
         {range ? (
-          <ReferenceLink className={className} onPress={() => onPress(range.check)}>
+          <ReferenceLink
+            className={className}
+            fontSize={fontSize}
+            onPress={() => onPress(range.check)}
+          >
             {span.text}
           </ReferenceLink>
         ) : (

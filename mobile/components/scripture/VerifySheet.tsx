@@ -5,12 +5,13 @@ import { View } from 'react-native';
 import { Button, ErrorState, Icon, Sheet, Skeleton, Text } from '@/components/ui';
 import { useReview, type Finding } from '@/hooks/scripture';
 import { ComparedText } from './ComparedText';
+import { CopyPassageButton } from './CopyPassageButton';
 
 interface VerifySheetProps {
   finding: Finding;
   open: boolean;
   onClose: () => void;
-  /** Takes the finding's text, corrected. Without it the sheet only explains. */
+  /** Takes the finding's text, corrected. Without it the sheet offers to copy the KJV text. */
   onMend?: (text: string) => void;
 }
 
@@ -70,6 +71,27 @@ export function VerifySheet({ finding, open, onClose, onMend }: VerifySheetProps
   if (review?.cited?.mended)
     mends.push({ label: t('review.useWording'), text: review.cited.mended });
 
+  function renderActions() {
+    if (onMend && mends.length > 0) {
+      return (
+        <View className="gap-2">
+          {mends.map(({ label, text }, index) => (
+            <Button
+              key={label}
+              label={label}
+              variant={index === 0 ? 'primary' : 'outline'}
+              onPress={() => onMend(text)}
+            />
+          ))}
+        </View>
+      );
+    }
+    const references = (review?.source ?? review?.cited)?.references;
+    if (!references) return null;
+    const label = t('review.copyPassage', { reference: formatReferences(references) });
+    return <CopyPassageButton label={label} references={references} onClose={onClose} />;
+  }
+
   return (
     <Sheet
       wide
@@ -77,20 +99,7 @@ export function VerifySheet({ finding, open, onClose, onMend }: VerifySheetProps
       onClose={onClose}
       title={t(quotation ? 'review.quotationTitle' : 'review.referenceTitle')}
       subtitle={finding.text.slice(citation.start, citation.end)}
-      footer={
-        onMend && mends.length > 0 ? (
-          <View className="gap-2">
-            {mends.map(({ label, text }, i) => (
-              <Button
-                key={label}
-                label={label}
-                variant={i === 0 ? 'primary' : 'outline'}
-                onPress={() => onMend(text)}
-              />
-            ))}
-          </View>
-        ) : undefined
-      }
+      footer={renderActions()}
     >
       {review && <Explanation review={review} problem={problem} />}
       {isError && <ErrorState message={t('loadFailed')} onRetry={() => void refetch()} />}

@@ -6,15 +6,13 @@ import SearchCheck from 'lucide-react-native/icons/search-check';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AssistantMark } from '@/components/chat/AssistantMark';
 import { Chat } from '@/components/chat/Chat';
 import type { Starter } from '@/components/chat/Starters';
-import { Button, EmptyState, ScreenHeader } from '@/components/ui';
+import { Button, EmptyState } from '@/components/ui';
 import { useConversation } from '@/hooks/assistant';
 import { takeFirstDraft } from '@/stores/firstDraft';
 import { BriefCard } from './BriefCard';
 import { DraftCard } from './DraftCard';
-import { ViewDraftButton } from './ViewDraftButton';
 
 const STARTERS: Starter[] = [
   { name: 'hopeful', icon: Sunrise },
@@ -30,7 +28,7 @@ interface SermonChatProps {
 }
 
 export function SermonChat({ doc, onViewDraft }: SermonChatProps) {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation('chat');
   const { sermon } = doc;
   const conversation = useConversation({ sermonId: sermon.id });
   const drafted = sermon.status !== 'drafting';
@@ -44,36 +42,25 @@ export function SermonChat({ doc, onViewDraft }: SermonChatProps) {
   }, [sermon.id]);
 
   return (
-    <>
-      <ScreenHeader
-        title={onViewDraft ? sermon.title : t('assistant')}
-        subtitle={t('brief.summary', {
-          occasion: t(`common:occasion.${sermon.occasion}`),
-          minutes: sermon.targetLengthMin,
-        })}
-        leading={!onViewDraft && <AssistantMark large />}
-        actions={onViewDraft && <ViewDraftButton onPress={onViewDraft} />}
-      />
-      <Chat
-        folds
-        conversation={conversation}
-        passages={sermon.passages}
-        header={<BriefCard sermon={sermon} />}
-        starters={drafted ? STARTERS : []}
-        inputLabel={t('message')}
-        placeholder={t(drafted || conversation.busy ? 'placeholder.revise' : 'placeholder.first')}
-      >
-        {drafted && settled && onViewDraft && <DraftCard doc={doc} onPress={onViewDraft} />}
-        {!drafted && settled && (
-          <EmptyState icon={Feather} title={t('noDraft.title')} message={t('noDraft.message')}>
-            <Button
-              label={t('noDraft.action')}
-              disabled={conversation.blocked !== null}
-              onPress={writeDraft}
-            />
-          </EmptyState>
-        )}
-      </Chat>
-    </>
+    <Chat
+      folds
+      conversation={conversation}
+      passages={sermon.passages}
+      header={<BriefCard sermon={sermon} />}
+      starters={drafted ? STARTERS : []}
+      inputLabel={t('message')}
+      placeholder={t(drafted || conversation.busy ? 'placeholder.revise' : 'placeholder.first')}
+    >
+      {drafted && settled && onViewDraft && <DraftCard doc={doc} onPress={onViewDraft} />}
+      {!drafted && settled && (
+        <EmptyState icon={Feather} title={t('noDraft.title')} message={t('noDraft.message')}>
+          <Button
+            label={t('noDraft.action')}
+            disabled={conversation.blocked !== null}
+            onPress={writeDraft}
+          />
+        </EmptyState>
+      )}
+    </Chat>
   );
 }

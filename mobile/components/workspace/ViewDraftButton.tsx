@@ -2,14 +2,13 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button, IconButton } from '@/components/ui';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 
-/** With text larger than this, the words would leave the title no room. */
-const LARGEST_LABELLED_SCALE = 1.4;
-
+/** At large font scales it is an icon, because the label would leave the title no room. */
 export function ViewDraftButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation('chat');
   const button = { label: t('viewDraft'), variant: 'tinted', onPress } as const;
-  return useWindowDimensions().fontScale > LARGEST_LABELLED_SCALE ? (
+  return useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE ? (
     <IconButton icon={ScrollText} {...button} />
   ) : (
     <Button size="sm" {...button} />

@@ -75,6 +75,8 @@ export function useAssistantRequest<Kind extends AssistantKind>(kind: Kind, targ
     request,
     blocked,
     busy: isUnderWay(request),
+    /** Reads the store, for a handler that may run before the next render. */
+    isBusy: () => isUnderWay(current()),
     error: request?.error ?? null,
     stop,
 

@@ -29,6 +29,8 @@ function withLocal(stored: Turn[], local: LocalRequest | undefined): Turn[] {
   return ahead ? stored.map((other) => (other === synced ? turn : other)) : stored;
 }
 
+const normalizeMessage = (text: string) => cleanText(text).trim();
+
 /** A thread's turns, and what the preacher can do with them. */
 export function useConversation(subject: ThreadSubject) {
   const [kind, target] =
@@ -46,35 +48,60 @@ export function useConversation(subject: ThreadSubject) {
   const running = stored.find(isUnderWay);
   const follow = useEffectEvent(assistant.follow);
   useEffect(() => {
-    if (running && !busy) follow(running);
-  }, [running, busy]);
+    if (running && !isUnderWay(request)) follow(running);
+  }, [running, request]);
+
+  const syncedTurn = stored.find(({ requestId }) => requestId === request?.requestId);
 
   // Another device may retry a failed turn, and this one must not go on showing the failure.
-  const failureSynced =
-    request?.status === 'failed' &&
-    stored.some(({ requestId, status }) => requestId === request.requestId && status === 'failed');
-  const forget = useEffectEvent(assistant.reset);
+  const failureSynced = request?.status === 'failed' && syncedTurn?.status === 'failed';
+  const resetRequest = useEffectEvent(assistant.reset);
   useEffect(() => {
-    if (failureSynced) forget();
+    if (failureSynced) resetRequest();
   }, [failureSynced]);
 
-  /** Says whether the words went. */
-  async function ask(words: string | null, onAdmitted?: () => void): Promise<boolean> {
+  // A connection lost before the first event looks like a refusal, yet the server may have the request.
+  const refusalDisproved = request?.status === 'refused' && syncedTurn !== undefined;
+  const withdrawRefusal = useEffectEvent(() => {
+    if (normalizeMessage(unsent.read()) === request?.words) unsent.write('');
+    assistant.reset();
+  });
+  useEffect(() => {
+    if (refusalDisproved) withdrawRefusal();
+  }, [refusalDisproved]);
+
+  /** Resolves to whether the request was sent and not refused. */
+  async function sendRequest(words: string | null, onAdmitted?: () => void): Promise<boolean> {
     const outcome = await assistant.send(words ?? '', onAdmitted);
-    if ('error' in outcome) haptics.error();
+    if ('error' in outcome) {
+      haptics.error();
+      // VoiceOver and TalkBack do not announce a view for its `alert` role.
+      AccessibilityInfo.announceForAccessibility(outcome.error.message);
+    }
     if (outcome.status === 'done') AccessibilityInfo.announceForAccessibility(t('finished'));
     return outcome.status === 'stopped' ? outcome.sent : outcome.status !== 'refused';
   }
 
+  function restoreText(text: string) {
+    unsent.write([text, unsent.read()].filter(Boolean).join('\n'));
+  }
+
+  async function ask(words: string | null) {
+    if (assistant.isBusy()) return;
+    const sent = await sendRequest(words);
+    // A turn that was stopped before it reached the server is stored nowhere else.
+    if (!sent && words !== null && words !== stored.at(-1)?.words) restoreText(words);
+  }
+
   async function sendTyped() {
     const typed = unsent.read();
-    const words = cleanText(typed).trim();
+    const words = normalizeMessage(typed);
     if (blocked) haptics.error();
     if (blocked || !words || busy) return;
     haptics.light();
     unsent.clearField();
-    const went = await ask(words, () => unsent.write(unsent.read()));
-    if (!went) unsent.write([typed, unsent.read()].filter(Boolean).join('\n'));
+    const sent = await sendRequest(words, () => unsent.write(unsent.read()));
+    if (!sent) restoreText(typed);
   }
 
   return {
