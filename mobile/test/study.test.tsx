@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
+import { BackHandler, Platform } from 'react-native';
 import { sampleSermon } from '../../test/support/sermons';
 import { press, type } from './support/actions';
 import { hold, openReader, verse } from './support/reader';
@@ -29,6 +30,30 @@ test('a related passage opens in the reader, with a way back', async () => {
   expect(screen.getByLabelText(/^John 10\. Choose/)).toBeOnTheScreen();
   await press('Back to Psalm 23:1');
   expect(verse(1)).toBeSelected();
+});
+
+test('the sheet reopens on the tab that a passage was followed from', async () => {
+  await studyPsalm23();
+  await press('Related', 'radio');
+  await press('John 10:11');
+  await press('Back to Psalm 23:1');
+  await press('Study');
+  expect(screen.getByRole('radio', { name: 'Related' })).toBeChecked();
+});
+
+const androidTest = Platform.OS === 'android' ? test : test.skip;
+
+androidTest('Android’s back button returns from a related passage', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await studyPsalm23();
+  await press('Related', 'radio');
+  await press('John 10:11');
+
+  const [, onBackPress] = addListener.mock.lastCall;
+  act(() => void onBackPress());
+  await settle(500);
+  expect(screen.getByLabelText('Selected verses')).toHaveTextContent(/^Psalm 23:1/);
+  addListener.mockRestore();
 });
 
 test('only written, undeleted sermons on the same verses count as preached', async () => {

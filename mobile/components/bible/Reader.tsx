@@ -20,7 +20,7 @@ interface ReaderProps {
 export function Reader({ reading, asked = [], picking = false, children }: ReaderProps) {
   const query = useChapter(reading.visit);
   const [floatingHeight, setFloatingHeight] = useState(0);
-  useAndroidBack(reading.selection && reading.clear);
+  useAndroidBack(reading.returnToOrigin ?? (reading.selection && reading.clear));
 
   return (
     <>

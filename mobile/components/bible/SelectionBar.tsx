@@ -7,8 +7,9 @@ import Copy from 'lucide-react-native/icons/copy';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, Icon, IconButton, Tappable, Text } from '@/components/ui';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import type { AskedPassage } from '@/hooks/bible/useAskedPassages';
 import { useOnline } from '@/hooks/useOnline';
 import { copyPassage } from '@/lib/bible/copyPassage';
@@ -21,11 +22,15 @@ interface SelectionBarProps {
   onClear: () => void;
 }
 
+/** With less room than this for the reference, the buttons wrap to their own row. */
+const REFERENCE_MIN_WIDTH = 112;
+
 const openThread = (ref: string) =>
   router.navigate({ pathname: '/passage/[ref]', params: { ref } });
 
 export function SelectionBar({ selection, asked, onStudy, onClear }: SelectionBarProps) {
   const { t } = useTranslation('bible');
+  const { fontScale } = useWindowDimensions();
   const online = useOnline();
   const passage = formatReference(selection);
   const threads = asked.filter(({ ranges }) => ranges.some((range) => overlaps(range, selection)));
@@ -36,7 +41,9 @@ export function SelectionBar({ selection, asked, onStudy, onClear }: SelectionBa
         <Text
           variant="label"
           aria-live="polite"
-          className="min-w-28 flex-1 pl-1 text-[15px] leading-5"
+          className="flex-1 pl-1 text-[15px] leading-5"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={{ minWidth: REFERENCE_MIN_WIDTH * Math.min(fontScale, MAX_BAR_FONT_SCALE) }}
         >
           {passage}
         </Text>

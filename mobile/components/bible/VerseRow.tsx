@@ -19,6 +19,9 @@ interface VerseRowProps {
   onToggle: (verse: number) => void;
 }
 
+/** Delays the pressed style, or every scroll would flash the verse under the finger. */
+const PRESS_DELAY_MS = 120;
+
 /** Phones report a finger's press with its touches, and browsers with its pointer type. */
 const byFinger = ({ nativeEvent }: { nativeEvent: object }) =>
   'touches' in nativeEvent || ('pointerType' in nativeEvent && nativeEvent.pointerType === 'touch');
@@ -71,6 +74,7 @@ export const VerseRow = memo(function VerseRow({
         onAccessibilityAction={toggle}
         onAccessibilityTap={toggle}
         tabIndex={tabStop ? 0 : -1}
+        unstable_pressDelay={PRESS_DELAY_MS}
         onLongPress={toggle}
         onPress={press}
         className={`flex-row gap-2 border-l-[3px] py-2 pl-1 pr-3 web:select-none web:-outline-offset-2 ${selected ? 'border-primary bg-primary-tint' : 'border-transparent bg-page'}`}

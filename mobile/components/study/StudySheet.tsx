@@ -13,6 +13,8 @@ import { WordsTab } from './WordsTab';
 
 interface StudySheetProps {
   passage: PassageRef;
+  tab: StudyTabName;
+  onTabChange: (tab: StudyTabName) => void;
   open: boolean;
   onClose: () => void;
   onClosed: () => void;
@@ -20,6 +22,7 @@ interface StudySheetProps {
 }
 
 const TAB_NAMES = ['words', 'related', 'topics'] as const;
+export type StudyTabName = (typeof TAB_NAMES)[number];
 const TABS = { words: WordsTab, related: RelatedTab, topics: TopicsTab };
 
 /** A covered page stays laid out, so that going back finds it scrolled as it was left. */
@@ -35,9 +38,8 @@ function Layer({ covered, children }: { covered: boolean; children: ReactNode })
   );
 }
 
-export function StudySheet({ passage, onRead, ...sheet }: StudySheetProps) {
+export function StudySheet({ passage, tab, onTabChange, onRead, ...sheet }: StudySheetProps) {
   const { t } = useTranslation('study');
-  const [tab, setTab] = useState<(typeof TAB_NAMES)[number]>('words');
   const [pages, setPages] = useState<StudyPage[]>([]);
   const top = pages.at(-1);
   const Tab = TABS[tab];
@@ -68,7 +70,7 @@ export function StudySheet({ passage, onRead, ...sheet }: StudySheetProps) {
           label={t('tabs.label')}
           options={TAB_NAMES.map((value) => ({ value, label: t(`tabs.${value}`) }))}
           value={tab}
-          onChange={setTab}
+          onChange={onTabChange}
           className="mx-5 mb-3"
         />
         <Tab passage={passage} onLeave={sheet.onClose} {...links} />

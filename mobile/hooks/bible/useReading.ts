@@ -1,6 +1,6 @@
 import type { PassageRef } from '@tertius/core/schemas';
 import { referenceTo, verseCount } from '@tertius/core/scripture';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { ChapterPlace } from '@/lib/bible/places';
 import { toggleVerse } from '@/lib/bible/selection';
 import { useReader } from '@/stores/reader';
@@ -50,5 +50,8 @@ export function useReading() {
 
   const clear = useCallback(() => setState((now) => ({ ...now, selection: null })), []);
 
-  return { ...state, open, toggle, clear };
+  const { origin } = state;
+  const returnToOrigin = useMemo(() => origin && (() => open(origin)), [origin, open]);
+
+  return { ...state, open, toggle, clear, returnToOrigin };
 }
