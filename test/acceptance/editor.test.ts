@@ -231,6 +231,12 @@ test('history holds text that another device replaced', async () => {
   await serverHas(editor, introduction).toBe(sections[1].body);
 });
 
+test('each section is its own form, so browser autofill scans only its two fields', async () => {
+  const { field } = await openEditor();
+  const fieldCount = await field('Introduction text').evaluate(({ form }) => form.elements.length);
+  expect(fieldCount).toBe(2);
+});
+
 test('the coloured copy under a field breaks its lines where the field does', async () => {
   const { page, field, group } = await openEditor();
   const awkward = `*ἀγάπη* **😀**  [Add a story]\t${'long'.repeat(40)}\n- one   \n\n\n`;
@@ -238,11 +244,10 @@ test('the coloured copy under a field breaks its lines where the field does', as
   await expect(group('Introduction').locator('.bg-highlight')).toHaveText('[Add a story]');
   for (const width of [360, 401, 820]) {
     await page.setViewportSize({ width, height: 800 });
-    const [copy, own] = await field('Introduction text').evaluate((input) =>
-      ['', 'auto', ''].map(
-        (height) => Object.assign(input.style, { height }) && input.offsetHeight,
-      ),
-    );
+    const [copy, own] = await field('Introduction text').evaluate((input) => {
+      input.style.minHeight = '0';
+      return [input.parentElement.offsetHeight, input.offsetHeight];
+    });
     expect(copy).toBe(own);
   }
 });

@@ -90,3 +90,13 @@ test('offline, a revision cannot be asked for, and the sheet says why', async ()
   await expect(button('Revise')).toBeDisabled();
   await expect(page.getByRole('dialog')).toContainText('needs a connection');
 });
+
+test('beside the chat, an empty editor says that the first draft is being written', async () => {
+  model.set({ mode: 'slow' });
+  const emptySermon = { sections: [], title: 'Psalm 23' };
+  const { page, press } = await openSermon(app, 'edit', emptySermon, { size: 'laptop' });
+  await press('Write the draft');
+  await expect(page.getByText('Your draft is being written')).toBeVisible();
+  await press('Stop');
+  await expect(page.getByText('Nothing written yet')).toBeVisible();
+});

@@ -1,10 +1,12 @@
 import { LIMITS, type SermonDoc } from '@tertius/core/schemas';
+import Feather from 'lucide-react-native/icons/feather';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DeletedSections } from '@/components/history/DeletedSections';
 import { Button, EmptyState, Text } from '@/components/ui';
+import { useAssistantRequest } from '@/hooks/assistant';
 import type { OpenSheet } from './EditorSheets';
 
 interface EditorFooterProps {
@@ -16,6 +18,12 @@ interface EditorFooterProps {
 export function EditorFooter({ doc, sectionCount, onOpen }: EditorFooterProps) {
   const { t } = useTranslation('editor');
   const full = sectionCount >= LIMITS.sections;
+  const isDrafting = useAssistantRequest('sermon', doc.sermon.id).busy;
+  if (sectionCount === 0 && isDrafting) {
+    return (
+      <EmptyState icon={Feather} title={t('drafting.title')} message={t('drafting.message')} />
+    );
+  }
   return (
     <View className="gap-2">
       {sectionCount === 0 && (

@@ -16,7 +16,7 @@ interface LengthBadgeProps {
 export function LengthBadge({ words, target, onPress }: LengthBadgeProps) {
   const { t } = useTranslation('editor');
   const estimate = estimateMinutes(words);
-  const off = isOffTarget(estimate, target);
+  const off = words > 0 && isOffTarget(estimate, target);
   const direction = estimate > target ? 'over' : 'under';
   const lines = [t('length.estimate', { estimate }), t('length.against', { target })];
   return (
