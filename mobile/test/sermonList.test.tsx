@@ -23,6 +23,18 @@ test('a new account is invited to start its first sermon', async () => {
   expect(screen.getByRole('tab', { name: 'Sermons' })).toBeSelected();
 });
 
+test('a failed first sync can be retried', async () => {
+  const app = await renderApp({
+    changes: [harvest()],
+    before: ({ server }) => {
+      server.reachable = false;
+    },
+  });
+  app.server.reachable = true;
+  await press('Retry');
+  expect(screen.getByText('Harvest')).toBeOnTheScreen();
+});
+
 test('a card shows the sermon, and opens its draft', async () => {
   const sermon = harvest();
   await renderApp({ changes: [sermon] });

@@ -22,15 +22,25 @@ const ICONS = {
   deleted: Trash,
 };
 
-export function EmptyList({ filter, searched }: { filter: Filter; searched: boolean }) {
-  const { t } = useTranslation('sermons');
+interface EmptyListProps {
+  filter: Filter;
+  searched: boolean;
+  onRetrySync: () => void;
+}
+
+export function EmptyList({ filter, searched, onRetrySync }: EmptyListProps) {
+  const { t } = useTranslation(['sermons', 'common']);
   const { syncedAt, failed } = useSyncStatus();
   const online = useOnline();
 
   // Until a new device has synced once, an empty list says nothing about the account.
   if (syncedAt === null && online && !failed) return <ListSkeleton />;
   if (syncedAt === null)
-    return <EmptyState icon={CloudOff} title={t('unsynced.title')} message={t('unsynced.hint')} />;
+    return (
+      <EmptyState icon={CloudOff} title={t('unsynced.title')} message={t('unsynced.hint')}>
+        <Button label={t('common:retry')} onPress={onRetrySync} />
+      </EmptyState>
+    );
   if (searched)
     return <EmptyState icon={SearchX} title={t('search.none')} message={t('search.noneHint')} />;
   return (

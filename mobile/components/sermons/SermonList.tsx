@@ -83,7 +83,9 @@ export const SermonList = memo(function SermonList({ sermons, query }: SermonLis
           </Column>
         }
         ListEmptyComponent={
-          searching || failed ? null : <EmptyList filter={filter} searched={hasQuery} />
+          searching || failed ? null : (
+            <EmptyList filter={filter} searched={hasQuery} onRetrySync={() => refresh.mutate()} />
+          )
         }
         ListFooterComponent={
           searching || failed ? (
