@@ -1,7 +1,7 @@
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { onlineManager } from '@tanstack/react-query';
-import { DeviceEventEmitter, Dimensions, ScrollView } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Dimensions, ScrollView } from 'react-native';
+import { KeyboardEvents, useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { OfflineBanner } from '@/components/sync/OfflineBanner';
@@ -61,7 +61,8 @@ test('a dialog scrolls to its input when the keyboard opens', () => {
       <Field label="Type DELETE" />
     </ConfirmDialog>,
   );
-  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+  const listeners = Object.fromEntries(KeyboardEvents.addListener.mock.calls);
+  act(() => listeners.keyboardDidShow());
   expect(screen.UNSAFE_getByType(ScrollView).instance.scrollToEnd).toHaveBeenCalledTimes(1);
 });
 

@@ -1,7 +1,8 @@
 import { createAlertDialog } from '@gluestack-ui/core/alert-dialog/creator';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { useWindowInsets } from '@/hooks/useWindowInsets';
 import { haptics } from '@/lib/haptics';
 import { Button } from './Button';
@@ -61,7 +62,7 @@ export function ConfirmDialog({
   // `children` hold any input and come last, so they are clipped first when the keyboard opens.
   useEffect(() => {
     if (!open) return;
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () =>
       scrollView.current?.scrollToEnd(),
     );
     return () => subscription.remove();

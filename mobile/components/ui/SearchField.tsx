@@ -2,6 +2,7 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { MAX_BAR_FONT_SCALE } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 import { classNames } from '@/lib/classNames';
 import { Icon } from './Icon';
@@ -32,6 +33,7 @@ export function SearchField({ label, className, ...props }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         {...props}
         className="min-h-12 min-w-0 flex-1 px-3 text-[16px] text-ink web:outline-none"
       />

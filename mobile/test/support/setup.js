@@ -27,4 +27,8 @@ jest.mock('react-native-reanimated/mock', () => {
   return { __esModule: true, ...reanimated, default: { ...reanimated.default } };
 });
 
+// Hermes implements only Collator, DateTimeFormat and NumberFormat.
+for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'])
+  Reflect.deleteProperty(Intl, name);
+
 require('@/lib/i18n');
