@@ -2,7 +2,6 @@ import { textOf } from '@tertius/core/prose';
 import { COLOURS, FOOTER_SIZE, MARGIN, RULE_GAP, TYPOGRAPHY, type Typography } from '../typography';
 import { breakLines, widthOf, type Line } from './lines';
 import type { Row } from './pages';
-import { createRuler } from './ruler';
 import { isRightToLeft } from './stretches';
 
 type Pdf = PDFKit.PDFDocument;
@@ -32,7 +31,7 @@ function drawLine(pdf: Pdf, line: Line, type: Typography, left: number, top: num
 }
 
 function drawEndingAt(pdf: Pdf, text: string, type: Typography, right: number, top: number) {
-  const [line = []] = breakLines(createRuler(), [{ text }], type, Infinity);
+  const [line = []] = breakLines(pdf, [{ text }], type, Infinity);
   drawLine(pdf, line, type, right - widthOf(line), top);
 }
 
@@ -59,12 +58,7 @@ export function drawRow(pdf: Pdf, { line, paragraph, type, first, last }: Row, t
 export function drawFooter(pdf: Pdf, title: string, pageNumber: string) {
   const top = pdf.page.height - MARGIN + RULE_GAP + MARKER_GAP;
   const right = pdf.page.width - MARGIN;
-  const [line = []] = breakLines(
-    createRuler(),
-    [{ text: title }],
-    FOOTER,
-    right - MARGIN - PAGE_NUMBER_ROOM,
-  );
+  const [line = []] = breakLines(pdf, [{ text: title }], FOOTER, right - MARGIN - PAGE_NUMBER_ROOM);
   drawLine(pdf, line, FOOTER, MARGIN, top);
   drawEndingAt(pdf, pageNumber, FOOTER, right, top);
 }

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { create, type Font } from 'fontkit';
-import { withQuickLayout } from './quickLayout';
 
 export interface Face {
   bold?: boolean;
@@ -44,7 +43,7 @@ const opened = new Map<string, Font>();
 function readFont(file: string): Font {
   const font = create(readFileSync(resolve(file)));
   if ('fonts' in font) throw new Error(`${file} holds more than one font.`);
-  return withQuickLayout(font);
+  return font;
 }
 
 function openFont(family: (typeof FAMILIES)[number], { bold, italic }: Face): Font {

@@ -2,7 +2,6 @@ import type { Run } from '@tertius/core/export';
 import { splitSpans, textOf } from '@tertius/core/prose';
 import { LineBreaker } from 'linebreak';
 import type { Typography } from '../typography';
-import type { Ruler } from './ruler';
 import { canJoin, inVisualOrder, toStretches, type Piece, type Stretch } from './stretches';
 
 export type Line = (Piece & { width: number })[];
@@ -28,16 +27,22 @@ function toWords(stretches: Stretch[]): Piece[][] {
  * Breaks a paragraph into lines. PDFKit's own wrapping takes one font at a time, knows nothing
  * of direction, and draws as it goes, which leaves no way to keep a heading with its text.
  */
-export function breakLines(ruler: Ruler, runs: Run[], type: Typography, room: number): Line[] {
+export function breakLines(
+  pdf: PDFKit.PDFDocument,
+  runs: Run[],
+  type: Typography,
+  room: number,
+): Line[] {
   const lines: Line[] = [];
   let line: Line = [];
 
+  // PDFKit caches each word's layout, so measuring here saves shaping it again when it is drawn.
   const measure = ({ font, mark, level }: Piece, text: string) => ({
     text,
     font,
     mark,
     level,
-    width: ruler(font, text) * type.size,
+    width: pdf.font(font, type.size).widthOfString(text),
   });
 
   function endLine() {

@@ -1,7 +1,6 @@
 import type { Paragraph } from '@tertius/core/export';
 import { RULE_GAP, typographyOf, type Typography } from '../typography';
 import { breakLines, type Line } from './lines';
-import type { Ruler } from './ruler';
 
 /** One line of a paragraph, ready to be given its place. */
 export interface Row {
@@ -17,31 +16,29 @@ export interface Row {
 
 export type Page = { row: Row; top: number }[];
 
-export function toRows(ruler: Ruler, paragraphs: Paragraph[], width: number): Row[] {
+export function toRows(pdf: PDFKit.PDFDocument, paragraphs: Paragraph[], width: number): Row[] {
   let gapAbove = 0;
   return paragraphs.flatMap((paragraph, position) => {
     const type = typographyOf(paragraph, paragraphs[position + 1]);
     const gap = Math.max(gapAbove, type.before);
     gapAbove = type.after;
 
-    return breakLines(ruler, paragraph.runs, type, width - type.indent).map(
-      (line, index, lines) => {
-        const first = index === 0;
-        const last = index === lines.length - 1;
-        // A paragraph leaves at least two lines on a page, and carries at least two over.
-        const wouldStrand = !last && (first || index === lines.length - 2);
-        return {
-          line,
-          paragraph,
-          type,
-          first,
-          last,
-          gap: first ? gap : 0,
-          height: type.leading + (last && type.rule === 'below' ? RULE_GAP : 0),
-          keepWithNext: wouldStrand || type.keepWithNext === true,
-        };
-      },
-    );
+    return breakLines(pdf, paragraph.runs, type, width - type.indent).map((line, index, lines) => {
+      const first = index === 0;
+      const last = index === lines.length - 1;
+      // A paragraph leaves at least two lines on a page, and carries at least two over.
+      const wouldStrand = !last && (first || index === lines.length - 2);
+      return {
+        line,
+        paragraph,
+        type,
+        first,
+        last,
+        gap: first ? gap : 0,
+        height: type.leading + (last && type.rule === 'below' ? RULE_GAP : 0),
+        keepWithNext: wouldStrand || type.keepWithNext === true,
+      };
+    });
   });
 }
 

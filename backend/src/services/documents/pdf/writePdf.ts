@@ -7,7 +7,6 @@ import { FOOTER_TITLE_LENGTH, MARGIN, PAPER } from '../typography';
 import { drawFooter, drawRow } from './draw';
 import { MISSING_CHARACTER } from './fonts';
 import { paginate, toRows } from './pages';
-import { createRuler } from './ruler';
 
 export function writePdf({ title, paragraphs }: SermonDocument, paper: Paper): Promise<Buffer> {
   const { width, height } = PAPER[paper];
@@ -19,12 +18,11 @@ export function writePdf({ title, paragraphs }: SermonDocument, paper: Paper): P
     info: { Title: title, Creator: 'Tertius' },
   });
 
-  const ruler = createRuler();
   const room = width - 2 * MARGIN;
-  const rows = toRows(ruler, paragraphs, room);
+  const rows = toRows(pdf, paragraphs, room);
   if (rows.some(({ line }) => line.some(({ text }) => text.includes(MISSING_CHARACTER)))) {
     const text = `${MISSING_CHARACTER} ${WORDING.missingCharacter}`;
-    rows.push(...toRows(ruler, [{ style: 'legend', runs: [{ text }] }], room));
+    rows.push(...toRows(pdf, [{ style: 'legend', runs: [{ text }] }], room));
   }
 
   const footerTitle = shorten(title, FOOTER_TITLE_LENGTH);
