@@ -23,25 +23,25 @@ export function Chat({ inputLabel, placeholder, starters, children, ...thread }:
     input.current?.focus();
   }
 
-  // Send and Stop update the composer and the caption first. The thread renders at a lower priority.
-  const threadElement = useDeferredValue(
-    !conversation.loading && (
-      <Thread {...thread}>
-        {idle && children}
-        {idle && fresh && starters.length > 0 && (
-          <Starters
-            starters={starters}
-            compact={conversation.turns.length > 0}
-            onPick={fillComposer}
-          />
-        )}
-      </Thread>
-    ),
+  const threadElement = !conversation.loading && (
+    <Thread {...thread}>
+      {idle && children}
+      {idle && fresh && starters.length > 0 && (
+        <Starters
+          starters={starters}
+          compact={conversation.turns.length > 0}
+          onPick={fillComposer}
+        />
+      )}
+    </Thread>
   );
+  // Send and Stop update the composer and the caption first. Once mounted, the thread re-renders at
+  // a lower priority.
+  const deferredThread = useDeferredValue(threadElement) || threadElement;
 
   return (
     <>
-      <View className="flex-1">{threadElement}</View>
+      <View className="flex-1">{deferredThread}</View>
       <Composer
         ref={input}
         conversation={conversation}
