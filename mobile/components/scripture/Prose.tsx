@@ -1,4 +1,4 @@
-import { createRunSplitter, type Run } from '@tertius/core/scripture';
+import { createRunSplitter } from '@tertius/core/scripture';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { FinishedRuns, getParagraphGap } from './FinishedRuns';
