@@ -7,6 +7,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Outbox } from '@/services/library/Outbox';
 import { useDelivery } from '@/stores/preaching';
 import { usePulpit } from '@/stores/pulpit';
+import { useSession } from '@/stores/session';
 import { sampleSermon } from '../../test/support/sermons';
 import { button, press } from './support/fakeAssistant';
 import { renderApp, settle } from './support/renderApp';
@@ -325,12 +326,15 @@ describe('the preaching view', () => {
   ])('%s', async (_, { isOpen, minutesAgo }, expectedPath) => {
     await renderApp({
       changes: [sampleSermon({ sermonId: 'hope', words: 90 })],
-      before: () =>
+      before: () => {
+        // Ending the setup session resets useDelivery, so that must come first.
+        useSession.setState(useSession.getInitialState());
         useDelivery.setState({
           sermonId: 'hope',
           isOpen,
           touchedAt: Date.now() - minutesAgo * 60_000,
-        }),
+        });
+      },
     });
     await settle();
     expect(screen).toHavePathname(expectedPath);

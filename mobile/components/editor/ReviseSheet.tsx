@@ -3,7 +3,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Square from 'lucide-react-native/icons/square';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AssistantNotice } from '@/components/chat/AssistantNotice';
 import { LiveReply } from '@/components/chat/LiveReply';
 import { Prose } from '@/components/scripture/Prose';
@@ -55,16 +55,20 @@ export function ReviseSheet({ section, label, passages, open, onClose }: ReviseS
       <Sheet
         {...sheet}
         height={0.9}
+        scroll={false}
         onClosed={clearIfDecided}
         footer={<Verdict outdated={outdated} onDecide={decide} />}
       >
-        <Comparison
-          current={section.body}
-          other={proposal.body}
-          otherTitle={t('revise.proposed')}
-          onMend={mend}
-          passages={passages}
-        />
+        {/* A new scroll view starts at the verify markers, wherever the stream was scrolled to. */}
+        <ScrollView tabIndex={0} contentContainerClassName="gap-3 px-5 pb-5 pt-1">
+          <Comparison
+            current={section.body}
+            other={proposal.body}
+            otherTitle={t('revise.proposed')}
+            onMend={mend}
+            passages={passages}
+          />
+        </ScrollView>
       </Sheet>
     );
   }
