@@ -13,6 +13,7 @@ import {
 } from '../schemas';
 import { liveSections } from '../sermon';
 import { countWords, fingerprint, shorten } from '../text';
+import { joinNotes, removeNotes } from './keptNotes';
 import { reorder } from './order';
 
 function put<Row extends { id: string }>(rows: Row[], row: Row): Row[] {
@@ -79,14 +80,22 @@ export function newItem(
 /** Everything that the preacher wrote in an item which is about to be replaced. */
 export function ownNotes(item: OutlineItem | undefined): string {
   if (!item) return '';
-  return [item.keptNotes, item.editedByUser ? item.speakerNotes : ''].filter(Boolean).join('\n\n');
+  return joinNotes(item.keptNotes, item.editedByUser ? item.speakerNotes : '');
 }
 
-/** Gives a section a new outline item, keeping the preacher's notes beside it. */
+/**
+ * Gives a section a new outline item, keeping the preacher's notes beside it. If `content` restores
+ * some of those notes, as Undo does, they leave `keptNotes` and count as hand-edited again.
+ */
 export function withOutline(doc: SermonDoc, section: Section, content: OutlineContent): SermonDoc {
   const { heading, keyPoints, speakerNotes } = content;
-  const keptNotes = ownNotes(itemOf(doc, section.id));
-  return withItem(doc, newItem(section, { heading, keyPoints, speakerNotes, keptNotes }));
+  const handEditedNotes = ownNotes(itemOf(doc, section.id));
+  const keptNotes = removeNotes(handEditedNotes, speakerNotes);
+  const editedByUser = keptNotes !== handEditedNotes;
+  return withItem(
+    doc,
+    newItem(section, { heading, keyPoints, speakerNotes, keptNotes, editedByUser }),
+  );
 }
 
 export function hasRoom(doc: SermonDoc): boolean {

@@ -6,6 +6,7 @@ import {
   type SermonDoc,
 } from '../schemas';
 import { fingerprint } from '../text';
+import { appendNotes } from './keptNotes';
 import { applied, rejected, type Merge } from './merge';
 import { liveIds, reorder } from './order';
 import {
@@ -73,6 +74,15 @@ function writeNotes(
   const item = itemOf(doc, section.id) ?? newItem(section, { heading, keyPoints, speakerNotes });
   const unseen =
     change.base !== fingerprint(item.speakerNotes) && item.speakerNotes !== speakerNotes;
+  // Notes pair with key points by line, so notes for replaced points must not go under the new ones.
+  const hasNewKeyPoints =
+    item.keyPoints.length > 0 && item.keyPoints.join('\n') !== keyPoints.join('\n');
+  if (unseen && hasNewKeyPoints)
+    return withItem(doc, {
+      ...item,
+      keptNotes: appendNotes(item.keptNotes, speakerNotes, change.base),
+    });
+
   const keptNotes = unseen ? ownNotes(item) : item.keptNotes;
   return withItem(doc, { ...item, speakerNotes, keptNotes, editedByUser: true });
 }
