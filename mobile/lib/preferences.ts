@@ -7,6 +7,12 @@ const device = createMMKV({ id: 'preferences' });
 export const preferenceStorage = <State>() =>
   createJSONStorage<State>(() => ({
     getItem: (key) => device.getString(key) ?? null,
-    setItem: (key, value) => device.set(key, value),
+    setItem(key, value) {
+      try {
+        device.set(key, value);
+      } catch {
+        // On a full disk, `setState` would otherwise throw and crash the screen that called it.
+      }
+    },
     removeItem: (key) => device.remove(key),
   }));

@@ -30,6 +30,18 @@ async function write(page, text, label?) {
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 }
 
+async function fillLocalStorage(page) {
+  await page.evaluate(() => {
+    for (let size = 2 ** 22, key = 0; size >= 1;) {
+      try {
+        localStorage.setItem(`filler${key++}`, 'x'.repeat(size));
+      } catch {
+        size /= 2;
+      }
+    }
+  });
+}
+
 const workerReady = (page) =>
   expect
     .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), { timeout: 90_000 })
@@ -173,15 +185,7 @@ test('after a 401, unsynced work waits for its own account and no other sees or 
 test('a full store is shown as not saved, and the text stays in its field', async () => {
   const { account, sermonId } = await withSermon();
   const { page } = await openEditor(account, sermonId);
-  await page.evaluate(() => {
-    for (let size = 2 ** 22, key = 0; size >= 1;) {
-      try {
-        localStorage.setItem(`filler${key++}`, 'x'.repeat(size));
-      } catch {
-        size /= 2;
-      }
-    }
-  });
+  await fillLocalStorage(page);
   await field(page).fill('Nowhere to put this.');
   await expect(page.getByText('Not saved', { exact: true })).toBeVisible();
   await expect(field(page)).toHaveValue('Nowhere to put this.');
@@ -189,4 +193,33 @@ test('a full store is shown as not saved, and the text stays in its field', asyn
   await page.evaluate(() => localStorage.removeItem('filler0'));
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect.poll(() => bodiesOn(account, sermonId)).toContain('Nowhere to put this.');
+});
+
+test('the preaching view opens and turns its pages with a full store', async () => {
+  const { account, sermonId } = await withSermon();
+  const { page } = await openEditor(account, sermonId);
+  await fillLocalStorage(page);
+  await page.goto(`/sermon/${sermonId}/preach`);
+  await page.getByRole('button', { name: /^Next/ }).click();
+  await expect(page.getByText('Introduction · 2 of 4')).toBeVisible();
+});
+
+test('text typed just before the tab closes is there in the next tab', async () => {
+  const { account, sermonId } = await withSermon();
+  const { page, context } = await openEditor(account, sermonId);
+  await field(page).fill('Typed at the last moment.');
+  await page.close({ runBeforeUnload: true });
+  const tab = await context.newPage();
+  await tab.goto(`/sermon/${sermonId}/edit`);
+  await expect(field(tab)).toHaveValue('Typed at the last moment.');
+});
+
+test('the app starts and opens a sermon while every API request hangs', async () => {
+  const { account, sermonId } = await withSermon();
+  const { page } = await openEditor(account, sermonId);
+  await page.route(/\/(sync|health)$/, () => undefined);
+  await write(page, 'On the church Wi-Fi.');
+  await page.goto('/');
+  await page.getByText('Harvest').click();
+  await expect(field(page)).toHaveValue('On the church Wi-Fi.');
 });

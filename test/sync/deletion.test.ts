@@ -99,3 +99,12 @@ test('a section that would be the 41st is offered as a copy', async () => {
   expect(notices).toMatchObject([{ kind: 'rejected' }]);
   expect(notices[0].words.sections.map(({ body }) => body)).toContain('One point too many.');
 });
+
+test('text saved by a field whose section was just rejected is offered as a copy', async () => {
+  const { phone } = await begin();
+  await phone.type('s', 'rejected-section', 'Typed as the section disappeared.');
+  await phone.sync();
+  expect(phone.library.status().notices).toMatchObject([
+    { kind: 'rejected', words: { sections: [{ body: 'Typed as the section disappeared.' }] } },
+  ]);
+});

@@ -58,6 +58,36 @@ test('a full disk fails the save and says so, until a save succeeds', async () =
   expect(phone.library.status()).toMatchObject({ storageFailed: false, waiting: 1 });
 });
 
+test('queued edits reach the server from a full disk', async () => {
+  const { laptop, phone } = await begin();
+  await phone.type('s', 'intro', 'Saved before the disk filled.');
+  phone.disk.values.full = phone.disk.rows.full = true;
+  await expect(phone.sync()).rejects.toThrow('The disk is full.');
+  await laptop.sync();
+  expect((await sectionOn(laptop, 'intro')).body).toBe('Saved before the disk filled.');
+});
+
+test('an open sermon shows pulled text when only the sync time cannot be stored', async () => {
+  const { laptop, phone } = await begin();
+  await phone.open('s');
+  await laptop.type('s', 'intro', 'From the laptop.');
+  await laptop.sync();
+  phone.disk.values.full = true;
+  await expect(phone.sync()).rejects.toThrow('The disk is full.');
+  expect((await sectionOn(phone, 'intro')).body).toBe('From the laptop.');
+});
+
+test('an outbox of several batches is applied in order despite a lost response', async () => {
+  const { phone, history } = await begin();
+  const bodies = Array.from({ length: 210 }, (_, index) => `${index} `.repeat(800));
+  for (const body of bodies) await phone.type('s', 'intro', body);
+  await phone.sync('losesAnswer');
+  phone.restart();
+  await phone.sync();
+  expect(await history('intro')).toEqual(['The intro.', ...bodies.slice(0, -1)].reverse());
+  expect(phone.library.status()).toMatchObject({ waiting: 0, notices: [] });
+});
+
 test('a pull that cannot be stored is reported, and its changes stay queued', async () => {
   const { phone } = await begin();
   await phone.type('s', 'intro', 'Still here.');

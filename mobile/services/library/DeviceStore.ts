@@ -39,8 +39,8 @@ export class DeviceStore {
     readonly user: User,
   ) {
     this.outbox = new Outbox(storage.values);
-    this.replica = new Replica(storage.rows);
     this.versions = new RecentVersions(storage.rows);
+    this.replica = new Replica(storage.rows, this.versions);
     this.notices = new Shelf(storage.values, 'notice:', noticeSchema);
     this.briefBackup = new BriefBackup(storage.values);
   }
@@ -89,6 +89,9 @@ export class DeviceStore {
     const before = this.outbox.all();
     const rows = await read();
     const after = this.outbox.all();
-    return before.every((change) => after.includes(change)) ? [rows, after] : this.withQueued(read);
+    const stillQueued = new Set(after);
+    return before.every((change) => stillQueued.has(change))
+      ? [rows, after]
+      : this.withQueued(read);
   }
 }

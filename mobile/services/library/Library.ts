@@ -134,7 +134,9 @@ export class Library {
     const { doc, outcome, message } = tryChange(before, change, device.user.id);
     const state = queries.getQueryState(queryKey);
     const isCurrent = state?.fetchStatus === 'idle' && !state.isInvalidated;
-    if (isCurrent && outcome === 'rejected') throw new Error(message);
+    // A field saves as its section disappears. Queued, its text comes back in a notice.
+    if (isCurrent && outcome === 'rejected' && change.type !== 'section.write')
+      throw new Error(message);
 
     return () => {
       for (const old of before.sections) {

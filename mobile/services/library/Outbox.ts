@@ -81,13 +81,22 @@ export class Outbox {
       batch.push(change);
       through = numberOf(name);
     }
-    if (through > numberOf(this.store.getString(SENT_THROUGH)))
-      this.store.set(SENT_THROUGH, String(through));
+    this.markSentThrough(through);
     return batch;
   }
 
   remove(isAnswered: (change: Change) => boolean): void {
     for (const [name, change] of this.shelf.entries())
       if (isAnswered(change)) this.shelf.remove(name);
+  }
+
+  private markSentThrough(entryNumber: number): void {
+    if (entryNumber <= numberOf(this.store.getString(SENT_THROUGH))) return;
+    try {
+      this.store.set(SENT_THROUGH, String(entryNumber));
+    } catch {
+      // A full store must not block the upload that empties it. Without the mark, `add` may merge
+      // a sent change into a new one, which at worst causes a false conflict notice.
+    }
   }
 }

@@ -1,4 +1,5 @@
 import { idSchema, versionSchema, type Section, type Version } from '@tertius/core/schemas';
+import { continuesTyping } from '@tertius/core/sync';
 import { z } from 'zod';
 import { readJson } from '@/services/storage/readJson';
 import type { RowStore } from '@/services/storage/types';
@@ -8,7 +9,7 @@ const historySchema = z.array(versionSchema.extend({ id: idSchema }));
 
 export const historyKey = (sermonId: string) => `history:${sermonId}`;
 
-/** The texts that were last replaced on this device, for undoing offline. The server has them all. */
+/** The texts that were last replaced on this device, for undoing offline. */
 export class RecentVersions {
   constructor(private readonly rows: RowStore) {}
 
@@ -27,5 +28,19 @@ export class RecentVersions {
     const next = [{ id, body, writtenBy, updatedAt }, ...others].slice(0, KEPT_PER_SERMON);
     const written = await this.rows.commit([[key, JSON.stringify(next)]], [key, stored]);
     if (!written) await this.keep(section);
+  }
+
+  /**
+   * Keeps each body in `stored` that `pulled` overwrites, if it is hand-written or the newer of the
+   * two. A server that was restored from a backup may have no copy of it.
+   */
+  async keepOverwritten(stored: Section[], pulled: Section[]): Promise<void> {
+    for (const section of stored) {
+      const next = pulled.find(({ id }) => id === section.id);
+      if (!next || next.body === section.body || section.body.trim() === '') continue;
+      const isRolledBack = next.updatedAt < section.updatedAt;
+      if (isRolledBack || (section.writtenBy === 'preacher' && !continuesTyping(section, next)))
+        await this.keep(section);
+    }
   }
 }

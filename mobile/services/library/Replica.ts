@@ -12,7 +12,7 @@ import { mergeSermonRows, mergeThreadRows } from '@tertius/core/sync';
 import { z } from 'zod';
 import { readJson } from '@/services/storage/readJson';
 import type { RowStore, RowWrite } from '@/services/storage/types';
-import { historyKey } from './RecentVersions';
+import { historyKey, type RecentVersions } from './RecentVersions';
 
 const CURSOR = 'cursor';
 const accountSchema = z.object({ user: userSchema, usage: usageSchema });
@@ -22,7 +22,10 @@ const threadKey = (subject: Partial<Pick<ChatThread, 'sermonId' | 'passageRef'>>
 
 /** The device's copy of the server's rows. Each sermon has its own key, so a save touches one. */
 export class Replica {
-  constructor(private readonly rows: RowStore) {}
+  constructor(
+    private readonly rows: RowStore,
+    private readonly versions: RecentVersions,
+  ) {}
 
   cursor() {
     return this.rows.get(CURSOR);
@@ -56,7 +59,9 @@ export class Replica {
     await Promise.all([
       ...page.sermons.map(async (pulled) => {
         const { id } = pulled.sermon;
-        put(`sermon:${id}`, mergeSermonRows(await this.sermon(id), pulled));
+        const stored = await this.sermon(id);
+        if (stored) await this.versions.keepOverwritten(stored.sections, pulled.sections);
+        put(`sermon:${id}`, mergeSermonRows(stored, pulled));
         put(`summary:${id}`, sermonSummarySchema.parse(pulled.sermon));
       }),
       ...page.threads.map(async (pulled) => {

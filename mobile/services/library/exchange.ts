@@ -63,8 +63,9 @@ export async function exchange(
     // Only the last page is sure to hold what the changes did, so they stay queued until now.
     const settled = device.outbox.all().filter(isAnswered);
     device.outbox.remove(isAnswered);
-    device.markSynced(connection.now());
+    // Before `markSynced`, which throws on a full store: this page is not pulled again.
     onPage(page, settled);
+    device.markSynced(connection.now());
     if (device.outbox.all().length === 0) return;
   }
 }
