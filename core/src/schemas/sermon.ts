@@ -43,18 +43,19 @@ export const briefSchema = z.object({
 });
 export type Brief = z.infer<typeof briefSchema>;
 
+// A row's enums have fallbacks, because a value from a newer server would otherwise fail every sync.
 export const sermonSchema = z.object({
   id: idSchema,
   userId: idSchema,
   title: z.string(),
-  sourceType: z.enum(SOURCE_TYPES),
+  sourceType: z.enum(SOURCE_TYPES).catch('topic'),
   sourceText: z.string(),
-  occasion: z.enum(OCCASIONS),
+  occasion: z.enum(OCCASIONS).catch('special'),
   targetLengthMin: z.int(),
   audienceNote: z.string().nullable(),
   notes: z.string().nullable(),
   passages: z.string().nullable(),
-  status: z.enum(SERMON_STATUSES),
+  status: z.enum(SERMON_STATUSES).catch('ready'),
   /** When the preacher last set the order, which syncs apart from the text. */
   orderedAt: timeSchema.nullable(),
   updatedAt: timeSchema,
@@ -70,13 +71,13 @@ export type SermonSummary = z.infer<typeof sermonSummarySchema>;
 export const sectionSchema = z.object({
   id: idSchema,
   sermonId: idSchema,
-  kind: z.enum(SECTION_KINDS),
+  kind: z.enum(SECTION_KINDS).catch('point'),
   position: z.int(),
   heading: z.string(),
   body: z.string(),
   wordCount: z.int(),
   editedByUser: z.boolean(),
-  writtenBy: z.enum(AUTHORS),
+  writtenBy: z.enum(AUTHORS).catch('preacher'),
   /** When the body was written. Moving or renaming a section leaves it alone. */
   updatedAt: timeSchema,
   deletedAt: timeSchema.nullable(),

@@ -31,13 +31,13 @@ export const messageSchema = z.object({
   id: idSchema,
   threadId: idSchema,
   requestId: idSchema,
-  role: z.enum(ROLES),
+  role: z.enum(ROLES).catch('assistant'),
   content: z.string(),
   /** A finished sermon reply without the sections that it wrote. */
   summary: z.string().nullish(),
-  status: z.enum(MESSAGE_STATUSES),
+  status: z.enum(MESSAGE_STATUSES).catch('done'),
   error: errorSchema.nullable(),
-  undo: z.enum(UNDO_STATES).nullable(),
+  undo: z.enum(UNDO_STATES).nullable().catch(null),
   createdAt: timeSchema,
 });
 export type ChatMessage = z.infer<typeof messageSchema>;

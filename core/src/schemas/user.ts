@@ -15,7 +15,12 @@ export const userSchema = z.object({
   displayName: z.string().nullable(),
   defaultLengthMin: z.int(),
   timeZone: z.string(),
-  preaching: preachingSchema,
+  // Without the input limits of `preachingSchema`, which a newer server may raise.
+  preaching: z.object({
+    convictions: z.string(),
+    style: z.string(),
+    sampleSermonIds: z.array(idSchema),
+  }),
   createdAt: timeSchema,
 });
 export type User = z.infer<typeof userSchema>;
