@@ -5,6 +5,7 @@ import { File, Paths } from 'expo-file-system';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { clearExportedFiles } from '@/services/files';
+import { Outbox } from '@/services/library/Outbox';
 import { press, type } from './support/actions';
 import { renderApp, settle } from './support/renderApp';
 
@@ -105,6 +106,16 @@ describe('export', () => {
     expect(setStringAsync).toHaveBeenLastCalledWith(expect.stringContaining('He gave.'));
     expect(screen.getByText('Copied')).toBeOnTheScreen();
     expect(await deviceRecords(app)).toMatchObject([{ format: 'clipboard' }]);
+  });
+
+  test('Copy succeeds on a full disk', async () => {
+    await openExport();
+    jest.spyOn(Outbox.prototype, 'add').mockImplementationOnce(() => {
+      throw new Error('The disk is full.');
+    });
+    await press('Copy to clipboard');
+    expect(screen.queryByText(/Couldn’t copy/)).toBeNull();
+    expect(screen.getByText('Copied')).toBeOnTheScreen();
   });
 
   test('when the server cannot be reached, plain text is offered', async () => {

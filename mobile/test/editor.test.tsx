@@ -315,6 +315,19 @@ describe('the preaching view', () => {
     expect(results).toEqual(Platform.OS === 'android' ? [true] : []);
   });
 
+  test('reopens on the same section after a kill with no signal', async () => {
+    const app = await open('preach');
+    await press(/^Next/);
+    await app.setOnline(false);
+    // Unlike a kill, `restart` runs the effect cleanups and resets the session, which clear the state.
+    const stateAtKill = useDelivery.getState();
+    const unsubscribe = useSession.subscribe(() => useDelivery.setState(stateAtKill));
+    await app.restart();
+    unsubscribe();
+    await settle();
+    expect(screen.getByText('Introduction · 2 of 3')).toBeOnTheScreen();
+  });
+
   test.each([
     [
       'reopens at launch if the app was killed in it',

@@ -109,12 +109,21 @@ describe('the form backup', () => {
   const openBackup = ({ user }) => new BriefBackup(openStorage(user.id).values);
   const seedBackup = (app) => openBackup(app).write(FUNERAL);
 
-  test('is written when the app enters the background', async () => {
+  test('is written on each change, so it survives a power loss', async () => {
+    const app = await openForm();
+    await type('Audience note (optional)', 'Her');
+    await type('Audience note (optional)', 'Her grandchildren');
+    expect(openBackup(app).read()).toMatchObject({ audienceNote: 'Her grandchildren' });
+  });
+
+  test('is kept when a 401 closes the form', async () => {
     const emitAppState = mockAppState();
     const app = await openForm();
     await type('Audience note (optional)', 'Her grandchildren');
+    app.accounts.sessions.clear();
     emitAppState('background');
     await settle();
+    expect(screen).toHavePathname('/sign-in');
     expect(openBackup(app).read()).toMatchObject({ audienceNote: 'Her grandchildren' });
   });
 

@@ -4,17 +4,17 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useLibrary } from '@/hooks/library';
 import { i18n } from '@/lib/i18n';
 import { toast } from '@/lib/toast';
+import { useSession } from '@/stores/session';
 
 /**
- * Restores the form after the system has terminated the app in the background.
- * The backup is cleared when `hasUnsavedText` turns false or the form unmounts.
+ * Restores the form after the app was terminated or its session expired.
+ * The backup is cleared when `hasUnsavedText` turns false or the user closes the form.
  */
 export function useBriefBackup(
-  { getValues, reset }: UseFormReturn<Brief>,
+  { getValues, reset, subscribe }: UseFormReturn<Brief>,
   hasUnsavedText: boolean,
 ) {
-  const library = useLibrary();
-  const { briefBackup } = library.device;
+  const { briefBackup } = useLibrary().device;
 
   useEffect(() => {
     const backup = briefBackup.read();
@@ -27,10 +27,12 @@ export function useBriefBackup(
 
   useEffect(() => {
     if (!hasUnsavedText) return;
-    const unsubscribe = library.onFlush(() => briefBackup.write(getValues()));
+    const writeBackup = () => briefBackup.write(getValues());
+    writeBackup();
+    const unsubscribe = subscribe({ formState: { values: true }, callback: writeBackup });
     return () => {
       unsubscribe();
-      briefBackup.clear();
+      if (useSession.getState().ending !== 'expired') briefBackup.clear();
     };
-  }, [hasUnsavedText, library, briefBackup, getValues]);
+  }, [hasUnsavedText, briefBackup, getValues, subscribe]);
 }

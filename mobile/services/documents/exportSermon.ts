@@ -58,6 +58,10 @@ export async function exportSermon(
   const text = toPlainText(await buildDocument(doc, content));
   if (choice !== 'clipboard') await shareFile({ ...file, content: text });
   else if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text.');
-  library.apply({ type: 'export.record', sermonId, format: choice, content });
+  try {
+    library.apply({ type: 'export.record', sermonId, format: choice, content });
+  } catch {
+    // The export itself succeeded, and the library's status reports the storage failure.
+  }
   return 'done';
 }
