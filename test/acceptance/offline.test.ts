@@ -1,6 +1,6 @@
 import { test } from 'vitest';
 import { readSermon } from '../../backend/src/models/sermons';
-import { fetchSermon, seedSermon } from '../support/sermons';
+import { fetchSermon, pushChanges, seedSermon } from '../support/sermons';
 import { expect, startSuite } from '../support/suite';
 
 const app = await startSuite();
@@ -222,4 +222,35 @@ test('the app starts and opens a sermon while every API request hangs', async ()
   await page.goto('/');
   await page.getByText('Harvest').click();
   await expect(field(page)).toHaveValue('On the church Wi-Fi.');
+});
+
+test('when two offline tabs edit the same field, the replaced text is in history', async () => {
+  const { account, sermonId, sections } = await withSermon();
+  const { page, context } = await openEditor(account, sermonId);
+  const tab = await context.newPage();
+  await tab.goto(`/sermon/${sermonId}/edit`);
+  await expect(field(tab)).toBeVisible();
+
+  await context.setOffline(true);
+  await Promise.all([write(page, 'From one tab.'), write(tab, 'From the other.')]);
+  await context.setOffline(false);
+  const getCurrentAndReplacedBodies = async () => {
+    const { body } = await account.call('GET', `/sections/${sections[1].id}/versions`);
+    return [
+      ...body.versions.map((version) => version.body),
+      ...(await bodiesOn(account, sermonId)),
+    ];
+  };
+  await expect
+    .poll(getCurrentAndReplacedBodies)
+    .toEqual(expect.arrayContaining(['From one tab.', 'From the other.']));
+});
+
+test('unsaved text brings back a section that another device deletes', async () => {
+  const { account, sermonId, sections } = await withSermon();
+  const { page } = await openEditor(account, sermonId);
+  await field(page).fill('Still being typed.');
+  await pushChanges(account, [{ type: 'section.delete', sermonId, sectionId: sections[1].id }]);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect.poll(() => bodiesOn(account, sermonId)).toContain('Still being typed.');
 });
