@@ -3,6 +3,7 @@ import * as Clipboard from 'expo-clipboard';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 import { ApiError } from '@/services/api';
+import { Outbox } from '@/services/library/Outbox';
 import { requestFirstDraft } from '@/stores/firstDraft';
 import { useLiveTexts, useRequests } from '@/stores/replies';
 import { sampleSermon } from '../../test/support/sermons';
@@ -97,6 +98,17 @@ describe('a reply', () => {
 
     await chat.setOnline(true);
     expect(stopsIn(chat)).toMatchObject([{ requestId: chat.stream().body.requestId }]);
+  });
+
+  test('keeps streaming and reports the failure when Stop cannot be stored', async () => {
+    await midReply();
+    await settle(300);
+    jest.spyOn(Outbox.prototype, 'add').mockImplementationOnce(() => {
+      throw new Error('The disk is full.');
+    });
+    await press('Stop');
+    expect(screen.getByText(/storage is full or unavailable/)).toBeOnTheScreen();
+    expect(button('Stop')).toBeOnTheScreen();
   });
 
   test('offers a way to the latest text after the user scrolls up', async () => {
