@@ -107,7 +107,7 @@ describe('a reply', () => {
       throw new Error('The disk is full.');
     });
     await press('Stop');
-    expect(screen.getByText(/storage is full or unavailable/)).toBeOnTheScreen();
+    expect(screen.getByText(/Something went wrong on this device/)).toBeOnTheScreen();
     expect(button('Stop')).toBeOnTheScreen();
   });
 

@@ -5,8 +5,6 @@ import {
   type AssistantResults,
   type ErrorBody,
 } from '@tertius/core/schemas';
-import { i18n } from '@/lib/i18n';
-import { toast } from '@/lib/toast';
 import { messageOf } from '@/services/api';
 import { unreachable } from '@/services/api/ApiError';
 import type { ApiCalls } from '@/services/api/types';
@@ -103,12 +101,7 @@ export class Exchange<Kind extends AssistantKind> {
   private stop(): void {
     if (this.over.signal.aborted) return;
     const { sent, parts, request } = this;
-    try {
-      if (sent) parts.library.apply({ type: 'message.stop', requestId: request.requestId });
-    } catch {
-      toast.error(i18n.t('sync:storageFailed'));
-      return;
-    }
+    if (sent) parts.library.apply({ type: 'message.stop', requestId: request.requestId });
     this.end({ status: 'stopped', sent });
     if (sent) void this.catchUp();
   }
