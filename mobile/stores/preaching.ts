@@ -36,20 +36,29 @@ interface Delivery {
   isOpen: boolean;
 }
 
-const AT_THE_TOP = { sectionId: null, scrolled: 0, runningSince: null, bankedMs: 0 };
-/** Saturday's rehearsal must not leave its place and timer for Sunday. */
-const ABANDONED_AFTER_MS = 2 * 60 * 60_000;
+const INITIAL_PROGRESS = { sectionId: null, scrolled: 0, runningSince: null, bankedMs: 0 };
+/** Progress expires after this idle time, so a rehearsal's section and timer are not resumed. */
+const IDLE_TIMEOUT_MS = 2 * 60 * 60_000;
 
 export const useDelivery = create<Delivery>()(
-  persist((): Delivery => ({ ...AT_THE_TOP, sermonId: null, touchedAt: 0, isOpen: false }), {
+  persist((): Delivery => ({ ...INITIAL_PROGRESS, sermonId: null, touchedAt: 0, isOpen: false }), {
     name: 'delivery',
     storage: preferenceStorage(),
   }),
 );
 resetOnSignOut(useDelivery);
 
-const update = (fields: Partial<Delivery>) =>
-  void useDelivery.setState({ ...fields, touchedAt: Date.now() });
+const isRecent = ({ touchedAt }: Delivery) => Date.now() - touchedAt < IDLE_TIMEOUT_MS;
+
+/** The stored state, with its section and timer reset if `touchedAt` has expired. */
+function getCurrentState(): Delivery {
+  const state = useDelivery.getState();
+  return isRecent(state) ? state : { ...state, ...INITIAL_PROGRESS };
+}
+
+function updateState(fields: Partial<Delivery>) {
+  useDelivery.setState({ ...getCurrentState(), ...fields, touchedAt: Date.now() });
+}
 
 export function elapsedMs(
   { runningSince, bankedMs }: Pick<Delivery, 'runningSince' | 'bankedMs'>,
@@ -58,8 +67,6 @@ export function elapsedMs(
   return bankedMs + Math.max(0, now - (runningSince ?? now));
 }
 
-const isRecent = ({ touchedAt }: Delivery) => Date.now() - touchedAt < ABANDONED_AFTER_MS;
-
 /** The sermon that was on screen in the preaching view when the app was last killed, if recent. */
 export function getInterruptedSermonId() {
   const last = useDelivery.getState();
@@ -67,37 +74,36 @@ export function getInterruptedSermonId() {
 }
 
 export const delivery = {
-  /** Carries on from where this sermon was left, if that was recently. */
+  /** Resumes the stored progress if it belongs to `sermonId` and has not expired. */
   open: (sermonId: string) => {
-    const last = useDelivery.getState();
-    const resumes = last.sermonId === sermonId && isRecent(last);
-    update({ ...(resumes ? {} : AT_THE_TOP), sermonId, isOpen: true });
+    const isSameSermon = useDelivery.getState().sermonId === sermonId;
+    updateState({ ...(isSameSermon ? {} : INITIAL_PROGRESS), sermonId, isOpen: true });
   },
 
-  close: () => update({ isOpen: false }),
+  close: () => updateState({ isOpen: false }),
 
   /** The first turn of the page starts a timer that the preacher forgot. */
   turnTo: (sectionId: string) => {
-    const { runningSince, bankedMs } = useDelivery.getState();
-    update({
+    const { runningSince, bankedMs } = getCurrentState();
+    updateState({
       sectionId,
       scrolled: 0,
       runningSince: runningSince ?? (bankedMs === 0 ? Date.now() : null),
     });
   },
 
-  scrollTo: (scrolled: number) => update({ scrolled }),
+  scrollTo: (scrolled: number) => updateState({ scrolled }),
 
   toggleTimer: () => {
-    const timer = useDelivery.getState();
+    const timer = getCurrentState();
     const now = Date.now();
-    update({
+    updateState({
       bankedMs: elapsedMs(timer, now),
       runningSince: timer.runningSince === null ? now : null,
     });
   },
 
-  restart: () => update(AT_THE_TOP),
+  restart: () => updateState(INITIAL_PROGRESS),
 
-  finish: () => update({ sermonId: null }),
+  finish: () => updateState({ sermonId: null }),
 };

@@ -1,14 +1,11 @@
 import { fingerprint } from '@tertius/core/text';
 import * as Haptics from 'expo-haptics';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState, BackHandler, Keyboard, Platform, TextInput } from 'react-native';
+import { Keyboard, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Outbox } from '@/services/library/Outbox';
-import { useDelivery } from '@/stores/preaching';
-import { usePulpit } from '@/stores/pulpit';
-import { useSession } from '@/stores/session';
 import { sampleSermon } from '../../test/support/sermons';
+import { mockAppState } from './support/appState';
 import { button, press } from './support/fakeAssistant';
 import { renderApp, settle } from './support/renderApp';
 
@@ -16,10 +13,6 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => undefined),
   notificationAsync: jest.fn(async () => undefined),
-}));
-jest.mock('expo-keep-awake', () => ({
-  activateKeepAwakeAsync: jest.fn(async () => undefined),
-  deactivateKeepAwake: jest.fn(async () => undefined),
 }));
 
 const DRAFTED = 'As the assistant drafted it. [Add a story]';
@@ -33,11 +26,7 @@ async function open(view) {
   });
   const { sermonId } = sermon;
   const path = `/sermon/${sermonId}/${view}`;
-  const listeners = new Set();
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  });
+  const emitAppState = mockAppState();
   const app = await renderApp({ url: path, changes: [sermon] });
   return {
     ...app,
@@ -47,7 +36,7 @@ async function open(view) {
     writeElsewhere: (body) =>
       app.sync.apply({ type: 'section.write', sermonId, sectionId: 'intro', body, source: 'hand' }),
     async become(state) {
-      act(() => listeners.forEach((listener) => listener(state)));
+      emitAppState(state);
       await settle();
     },
   };
@@ -264,92 +253,4 @@ test('a speaker note corrected offline shows at once and syncs later', async () 
   expect(screen.getByText('Look up. Wait.')).toBeOnTheScreen();
   await app.setOnline(true);
   expect(app.doc().outline[1].speakerNotes).toMatch(/^Look up\. Wait\.\n.+\n.+$/);
-});
-
-test('preaching keeps the screen awake, and its place and timer outlast time in another app', async () => {
-  const app = await open('preach');
-  expect(activateKeepAwakeAsync).toHaveBeenCalled();
-  expect(usePulpit.getState().active).toBe(true);
-  await press(/^Next/);
-
-  await app.become('background');
-  jest.setSystemTime(Date.now() + 7 * 60_000);
-  await app.become('active');
-  await settle(500);
-  expect(screen.getByText('Introduction · 2 of 3')).toBeOnTheScreen();
-  expect(screen.getByRole('timer')).toHaveTextContent(/^7:0\d/);
-
-  deactivateKeepAwake.mockClear();
-  await press('Leave the preaching view');
-  expect(deactivateKeepAwake).toHaveBeenCalled();
-  expect(usePulpit.getState().active).toBe(false);
-});
-
-describe('the preaching view', () => {
-  test('jumps to a chosen section', async () => {
-    await open('preach');
-    await press(/Go to a section$/);
-    fireEvent.press(screen.getByRole('radio', { name: /Conclusion/ }));
-    await settle(400);
-    expect(screen.getByText('Conclusion · 3 of 3')).toBeOnTheScreen();
-  });
-
-  test('stays on the last section when Finish is cancelled', async () => {
-    await open('preach');
-    for (const name of [/^Next/, /^Next/, 'Finish', 'Not yet']) await press(name);
-    expect(screen.getByText('Conclusion · 3 of 3')).toBeOnTheScreen();
-  });
-
-  test('opens a sermon without a stored outline as its manuscript', async () => {
-    const sermon = sampleSermon({ words: 90, sections: [{ outline: null }, { outline: null }] });
-    await renderApp({ url: `/sermon/${sermon.sermonId}/preach`, changes: [sermon] });
-    expect(button('Outline')).toBeOnTheScreen();
-  });
-
-  test('intercepts the back gesture once the timer runs, on Android only', async () => {
-    await open('preach');
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await press('Start timer');
-    const results = addListener.mock.calls.map(([, listener]) => listener());
-    addListener.mockRestore();
-    expect(results).toEqual(Platform.OS === 'android' ? [true] : []);
-  });
-
-  test('reopens on the same section after a kill with no signal', async () => {
-    const app = await open('preach');
-    await press(/^Next/);
-    await app.setOnline(false);
-    // Unlike a kill, `restart` runs the effect cleanups and resets the session, which clear the state.
-    const stateAtKill = useDelivery.getState();
-    const unsubscribe = useSession.subscribe(() => useDelivery.setState(stateAtKill));
-    await app.restart();
-    unsubscribe();
-    await settle();
-    expect(screen.getByText('Introduction · 2 of 3')).toBeOnTheScreen();
-  });
-
-  test.each([
-    [
-      'reopens at launch if the app was killed in it',
-      { isOpen: true, minutesAgo: 5 },
-      '/sermon/hope/preach',
-    ],
-    ['stays closed at launch if the preacher left it', { isOpen: false, minutesAgo: 5 }, '/'],
-    ['stays closed at launch the next morning', { isOpen: true, minutesAgo: 600 }, '/'],
-  ])('%s', async (_, { isOpen, minutesAgo }, expectedPath) => {
-    await renderApp({
-      changes: [sampleSermon({ sermonId: 'hope', words: 90 })],
-      before: () => {
-        // Ending the setup session resets useDelivery, so that must come first.
-        useSession.setState(useSession.getInitialState());
-        useDelivery.setState({
-          sermonId: 'hope',
-          isOpen,
-          touchedAt: Date.now() - minutesAgo * 60_000,
-        });
-      },
-    });
-    await settle();
-    expect(screen).toHavePathname(expectedPath);
-  });
 });

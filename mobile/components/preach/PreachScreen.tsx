@@ -2,18 +2,19 @@ import { outlineOf, type OutlineEntry } from '@tertius/core/outline';
 import type { SermonDoc } from '@tertius/core/schemas';
 import { Redirect, Stack, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SermonUnavailable } from '@/components/editor/SermonUnavailable';
 import { Screen, ThemeScope } from '@/components/ui';
 import { useAndroidBack } from '@/hooks/bible/useAndroidBack';
 import { useSectionLabels } from '@/hooks/editor/useSectionLabels';
 import { useSermon } from '@/hooks/library';
+import { useOpenDelivery } from '@/hooks/preach/useOpenDelivery';
 import { usePulpitHold } from '@/hooks/preach/usePulpitHold';
 import { useAppScheme } from '@/hooks/useTheme';
 import { goBack } from '@/lib/goBack';
 import { haptics } from '@/lib/haptics';
-import { delivery, useDelivery, usePreachingLook, type PreachingMode } from '@/stores/preaching';
+import { useDelivery, usePreachingLook, type PreachingMode } from '@/stores/preaching';
 import { PageTurner } from './PageTurner';
 import { PreachingOptions } from './PreachingOptions';
 import { PreachingPage } from './PreachingPage';
@@ -66,10 +67,7 @@ function Pulpit({ doc }: { doc: SermonDoc }) {
   usePulpitHold();
   // Android's edge swipe is its back button, so during a sermon that only vibrates.
   useAndroidBack(isTimerRunning ? haptics.light : null);
-  useLayoutEffect(() => {
-    delivery.open(sermon.id);
-    return delivery.close;
-  }, [sermon.id]);
+  useOpenDelivery(sermon.id);
 
   const outline = `/sermon/${sermon.id}/outline`;
   const leave = () => goBack(outline);
