@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { addForegroundListener } from '@/lib/addForegroundListener';
 
 /** Compared in full, because a captive portal answers every request with status 200. */
 const HEALTH_BODY = '{"status":"ok"}';
@@ -26,9 +26,7 @@ export function watchConnectivity(baseUrl: string): void {
       if (isConnected === false || isInternetReachable === false) setOnline(false);
     });
     // iOS delivers no network events to a suspended app.
-    const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void NetInfo.refresh();
-    });
+    const appStateSubscription = addForegroundListener(() => void NetInfo.refresh());
     return () => {
       unsubscribeNetInfo();
       appStateSubscription.remove();

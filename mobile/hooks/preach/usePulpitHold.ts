@@ -1,6 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { addForegroundListener } from '@/lib/addForegroundListener';
 import { usePulpit } from '@/stores/pulpit';
 
 const TAG = 'preaching';
@@ -14,11 +14,9 @@ export function usePulpitHold() {
     usePulpit.setState({ active: true });
     quietly(activateKeepAwakeAsync(TAG));
     // A browser drops its wake lock whenever the page is hidden.
-    const returning = AppState.addEventListener('change', (state) => {
-      if (state === 'active') quietly(activateKeepAwakeAsync(TAG));
-    });
+    const subscription = addForegroundListener(() => quietly(activateKeepAwakeAsync(TAG)));
     return () => {
-      returning.remove();
+      subscription.remove();
       quietly(deactivateKeepAwake(TAG));
       usePulpit.setState({ active: false });
     };
